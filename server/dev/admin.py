@@ -1,0 +1,7 @@
+"""The staff CLI with development settings: `python -m dev.admin`."""
+
+from dev.context import create_dev_context
+from spalla.admin import create_cli
+
+if __name__ == "__main__":
+    create_cli(create_dev_context)(prog_name="npm run admin --")

@@ -1,0 +1,3 @@
+from spalla.jobs import Task
+
+TASKS: list[Task] = []
