@@ -1,0 +1,103 @@
+"""Triangle operations on the mesh in mesh space."""
+
+import fast_simplification
+import numpy as np
+import trimesh
+
+from spalla.meshes.preparation.neck_cut import NeckCut
+from spalla.meshes.preparation.surface import (
+    FloatArray,
+    IndexArray,
+    X,
+    Z,
+    build_voxel_graph,
+    label_components,
+    sample_points,
+)
+
+WELD_DECIMAL_DIGITS = 2
+PLANE_TOLERANCE_MM = 0.02
+CONTACT_VOXEL_SIZE_MM = 3.0
+MIN_PART_AREA_RATIO = 0.01
+
+
+def select_faces(mesh: trimesh.Trimesh, face_mask: np.ndarray) -> trimesh.Trimesh:
+    """Return the selected faces with coincident vertices welded, which closes texture seams."""
+    selection = trimesh.Trimesh(mesh.vertices, mesh.faces[face_mask], process=False)
+    selection.merge_vertices(digits_vertex=WELD_DECIMAL_DIGITS)
+    first, second, third = selection.faces.T
+    selection.update_faces((first != second) & (second != third) & (third != first))
+    selection.remove_unreferenced_vertices()
+    return selection
+
+
+def crop_roughly(mesh: trimesh.Trimesh, cut: NeckCut, box: FloatArray) -> trimesh.Trimesh:
+    """Drop the faces that are well outside `box` or above `cut`, without splitting any."""
+    margin_mm = 10
+    is_outside = np.column_stack(
+        [
+            mesh.vertices < box[0] - margin_mm,
+            mesh.vertices > box[1] + margin_mm,
+            cut.measure_distances(mesh.vertices) > margin_mm,
+        ]
+    )
+    return select_faces(mesh, ~is_outside[mesh.faces].all(axis=1).any(axis=1))
+
+
+def crop_exactly(mesh: trimesh.Trimesh, cut: NeckCut, box: FloatArray) -> trimesh.Trimesh:
+    """Return the part of the mesh that is inside `box` and below `cut`."""
+    planes = [(cut.origin, -cut.normal)]
+    planes += [(box[0], axis) for axis in np.eye(3)] + [(box[1], -axis) for axis in np.eye(3)]
+    vertices, faces = mesh.vertices, mesh.faces
+    for origin, normal in planes:
+        vertices, faces, _ = trimesh.intersections.slice_faces_plane(
+            vertices, faces, plane_normal=normal, plane_origin=origin
+        )
+    return select_faces(trimesh.Trimesh(vertices, faces, process=False), np.ones(len(faces), bool))
+
+
+def keep_body(mesh: trimesh.Trimesh, width_mm: float) -> trimesh.Trimesh:
+    """Keep the parts that touch one another around the neck's base, and no small fragment."""
+    face_parts = label_components(len(mesh.vertices), mesh.edges)[mesh.faces[:, 0]]
+    points, face_indices = sample_points(mesh)
+    voxels, voxel_indices, pairs = build_voxel_graph(points, CONTACT_VOXEL_SIZE_MM)
+    point_clusters = label_components(len(voxels), pairs)[voxel_indices]
+    is_near_neck = np.linalg.norm(points, axis=1) < 0.45 * width_mm
+    body_cluster = np.bincount(point_clusters, weights=is_near_neck).argmax()
+
+    body_parts = np.unique(face_parts[face_indices[point_clusters == body_cluster]])
+    areas = np.bincount(face_parts, weights=mesh.area_faces)[body_parts]
+    kept_parts = body_parts[areas >= MIN_PART_AREA_RATIO * areas.max()]
+    return select_faces(mesh, np.isin(face_parts, kept_parts))
+
+
+def decimate(mesh: trimesh.Trimesh, triangle_count: int) -> trimesh.Trimesh:
+    if len(mesh.faces) <= triangle_count:
+        return mesh
+    vertices, faces = fast_simplification.simplify(
+        mesh.vertices, mesh.faces, target_count=triangle_count
+    )
+    return trimesh.Trimesh(vertices, faces, process=False)
+
+
+def orient_outward(mesh: trimesh.Trimesh) -> trimesh.Trimesh:
+    """Reverse the winding if the faces point toward the body's vertical axis."""
+    outward = mesh.triangles_center * [1, 0, 1]
+    if np.einsum("ij,ij,i->", mesh.face_normals, outward, mesh.area_faces) >= 0:
+        return mesh
+    return trimesh.Trimesh(mesh.vertices, mesh.faces[:, ::-1], process=False)
+
+
+def find_rim(mesh: trimesh.Trimesh, cut: NeckCut) -> FloatArray:
+    """Return the vertices that lie in the plane of the cut."""
+    return np.asarray(mesh.vertices[cut.measure_distances(mesh.vertices) > -PLANE_TOLERANCE_MM])
+
+
+def build_cap(rim: FloatArray) -> tuple[FloatArray, IndexArray]:
+    """Return a flat fan over the rim. It also closes the open arc of a front-only scan."""
+    centre = rim.mean(axis=0)
+    offsets = rim - centre
+    ordered_rim = rim[np.argsort(np.arctan2(offsets[:, X], offsets[:, Z]))]
+    indices = np.arange(len(rim))
+    faces = np.column_stack([np.full(len(rim), len(rim)), indices, np.roll(indices, -1)])
+    return np.vstack([ordered_rim, centre]), faces

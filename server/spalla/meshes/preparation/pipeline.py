@@ -1,0 +1,102 @@
+from pathlib import Path
+
+import numpy as np
+import trimesh
+
+from spalla.meshes.preparation import editing
+from spalla.meshes.preparation.neck_cut import NeckCut, find_neck_cut
+from spalla.meshes.preparation.options import PreparationOptions
+from spalla.meshes.preparation.orientation import locate_player
+from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
+from spalla.meshes.preparation.result import PreparedMesh
+from spalla.meshes.preparation.source import build_stated_transform, load_source
+from spalla.meshes.preparation.surface import FloatArray, X, sample_points
+from spalla.meshes.preparation.torso import OUTER_BOX_RATIOS, find_torso_box
+
+MAX_TRIANGLE_COUNT = 60_000
+MAX_SIZE_BYTES = 1_500_000
+# Leaves room for the triangles that cutting and capping add.
+DECIMATED_TRIANGLE_COUNT = 56_000
+# Fraction of the shoulder width; a cut that reaches further takes the rest's place with it.
+MAX_RIM_REACH_RATIO = 0.36
+
+
+def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh:
+    """Return the face-free shoulder mesh of a source file, or raise `MeshRefusedError`."""
+    source = load_source(source_path)
+    stated_transform = build_stated_transform(options)
+    stated_points, _ = sample_points(_transform_mesh(source, stated_transform))
+    source_points = trimesh.transform_points(stated_points, np.linalg.inv(stated_transform))
+
+    source_to_mesh, shoulders = locate_player(source_points, options)
+    width_mm = shoulders.width_mm
+    points = trimesh.transform_points(source_points, source_to_mesh)
+    cut = find_neck_cut(points, shoulders, options.lower_cut_mm)
+
+    outer_box = OUTER_BOX_RATIOS * width_mm
+    body = editing.crop_roughly(_transform_mesh(source, source_to_mesh), cut, outer_box)
+    body = editing.decimate(editing.keep_body(body, width_mm), DECIMATED_TRIANGLE_COUNT)
+    # Decimation moves vertices, so the cut that guarantees face removal comes after it.
+    body = editing.keep_body(editing.crop_exactly(body, cut, outer_box), width_mm)
+    torso_box = find_torso_box(sample_points(body)[0], shoulders)
+    body = editing.keep_body(editing.crop_exactly(body, cut, torso_box), width_mm)
+
+    rim = editing.find_rim(body, cut)
+    _check_rim(rim, width_mm, options.lower_cut_mm)
+    capped = _add_cap(editing.orient_outward(body), rim, cut)
+    return PreparedMesh(
+        glb=_export_glb(capped),
+        triangle_count=len(capped.faces),
+        shoulder_width_mm=round(width_mm),
+        mesh_to_source=np.linalg.inv(source_to_mesh).tolist(),
+    )
+
+
+def _transform_mesh(mesh: trimesh.Trimesh, transform: FloatArray) -> trimesh.Trimesh:
+    vertices = trimesh.transform_points(mesh.vertices, transform)
+    return trimesh.Trimesh(vertices, mesh.faces, process=False)
+
+
+def _check_rim(rim: FloatArray, width_mm: float, lower_cut_mm: float) -> None:
+    if len(rim) < 3:
+        raise MeshRefusedError(
+            RefusalCause.NO_SHOULDERS,
+            "The neck is not joined to the shoulders. Fill the holes around its base.",
+        )
+    if rim[:, X].max() <= MAX_RIM_REACH_RATIO * width_mm:
+        return
+    if lower_cut_mm > 0:
+        raise MeshRefusedError(
+            RefusalCause.CUT_TOO_LOW,
+            f"Lowering the cut by {lower_cut_mm:g} mm removes the top of the left shoulder.",
+        )
+    raise MeshRefusedError(
+        RefusalCause.CHIN_NOT_SEPARABLE,
+        "A cut below the chin would remove the top of the left shoulder. Crop the head from "
+        "the mesh, or request a re-scan with the head upright.",
+    )
+
+
+def _add_cap(body: trimesh.Trimesh, rim: FloatArray, cut: NeckCut) -> trimesh.Trimesh:
+    """The cap has its own vertices, so that its edge stays sharp under smooth shading."""
+    cap_vertices, cap_faces = editing.build_cap(rim)
+    body_normals = np.array(body.vertex_normals)
+    # glTF requires unit normals, also where the faces around a vertex cancel out.
+    body_normals[np.linalg.norm(body_normals, axis=1) < 0.5] = [0, 0, 1]
+    return trimesh.Trimesh(
+        np.vstack([body.vertices, cap_vertices]),
+        np.vstack([body.faces, cap_faces + len(body.vertices)]),
+        vertex_normals=np.vstack([body_normals, np.tile(cut.normal, (len(cap_vertices), 1))]),
+        process=False,
+    )
+
+
+def _export_glb(mesh: trimesh.Trimesh) -> bytes:
+    glb = trimesh.exchange.gltf.export_glb(trimesh.Scene({"shoulder": mesh}), include_normals=True)
+    if len(mesh.faces) > MAX_TRIANGLE_COUNT or len(glb) > MAX_SIZE_BYTES:
+        raise MeshRefusedError(
+            RefusalCause.TOO_FRAGMENTED,
+            f"The surface is too fragmented to reduce to {MAX_TRIANGLE_COUNT:,} triangles and "
+            f"{MAX_SIZE_BYTES:,} bytes. Merge its vertices and fill its small holes.",
+        )
+    return bytes(glb)

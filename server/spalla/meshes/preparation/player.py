@@ -1,0 +1,99 @@
+"""Finds the one person in a scene."""
+
+import numpy as np
+import trimesh
+
+from spalla.meshes.preparation.peaks import Peak, find_peaks
+from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
+from spalla.meshes.preparation.shoulders import Shoulders, find_shoulders
+from spalla.meshes.preparation.surface import FloatArray, X, Y, Z
+
+MIN_SHOULDER_WIDTH_MM = 190
+MAX_SHOULDER_WIDTH_MM = 640
+MIN_SCENE_SIZE_MM = 150
+MAX_SCENE_SIZE_MM = 5000
+# Fractions of the shoulder width.
+WHOLE_HEAD_HEIGHT_RATIO = 0.45
+SAME_PERSON_DISTANCE_RATIO = 0.4
+
+CROWN_HEIGHT_MM = 80
+MIN_HEAD_RADIUS_MM = 38
+MAX_HEAD_RADIUS_MM = 140
+
+
+def find_player(points: FloatArray) -> Shoulders:
+    """Return the shoulders of the only person, or refuse. Either may face front or back."""
+    # Quantiles, because photogrammetry leaves fragments far from the subject.
+    low, median, high = np.quantile(points, [0.01, 0.5, 0.99], axis=0)
+    scene_size = (high - low).max()
+    if not MIN_SCENE_SIZE_MM <= scene_size <= MAX_SCENE_SIZE_MM:
+        raise MeshRefusedError(
+            RefusalCause.IMPLAUSIBLE_SIZE,
+            f"Implausible size: the mesh is {scene_size:,.1f} mm across.",
+        )
+
+    peaks = find_peaks(points[np.abs(points - median).max(axis=1) < MAX_SCENE_SIZE_MM])
+    matches_by_peak = [find_shoulders(peak.points) for peak in peaks]
+    people = list(filter(None, map(_choose_match, matches_by_peak)))
+    heads = [centre for centre in map(_locate_head, peaks) if centre is not None]
+    if _has_several_people(people, heads):
+        raise MeshRefusedError(
+            RefusalCause.SEVERAL_PEOPLE,
+            "The mesh contains more than one head or person. Remove everyone but the player.",
+        )
+    if people:
+        return people[0]
+
+    # The crown of a head has the proportions of tiny shoulders, but no head above it.
+    for match in (match for matches in matches_by_peak for match in matches):
+        if _has_whole_head(match) or match.width_mm > MAX_SHOULDER_WIDTH_MM:
+            raise MeshRefusedError(
+                RefusalCause.IMPLAUSIBLE_SIZE,
+                f"Implausible size: the shoulders are {match.width_mm:,.0f} mm wide, expected "
+                f"{MIN_SHOULDER_WIDTH_MM} to {MAX_SHOULDER_WIDTH_MM} mm.",
+            )
+    raise MeshRefusedError(
+        RefusalCause.NO_SHOULDERS,
+        "No neck and shoulders were recognised. The mesh must show the base of the neck and "
+        "both shoulders, upright and clear of furniture.",
+    )
+
+
+def _choose_match(matches: list[Shoulders]) -> Shoulders | None:
+    """Prefer the highest match under a whole head, then the lowest: a hat's brim matches too."""
+    plausible = [
+        match
+        for match in matches
+        if MIN_SHOULDER_WIDTH_MM <= match.width_mm <= MAX_SHOULDER_WIDTH_MM
+    ]
+    return next(filter(_has_whole_head, plausible), plausible[-1]) if plausible else None
+
+
+def _has_whole_head(shoulders: Shoulders) -> bool:
+    return shoulders.head_height_mm >= WHOLE_HEAD_HEIGHT_RATIO * shoulders.width_mm
+
+
+def _locate_head(peak: Peak) -> FloatArray | None:
+    """Return the centre of the peak's top if that is a head-sized dome with more below it."""
+    if peak.prominence_mm < CROWN_HEIGHT_MM:
+        return None
+    crown = peak.points[peak.points[:, Y] > peak.points[:, Y].max() - CROWN_HEIGHT_MM]
+    if len(crown) < 100:
+        return None
+    centre, radius, _ = trimesh.nsphere.fit_nsphere(crown)
+    radial_error = np.std(np.linalg.norm(crown - centre, axis=1))
+    is_head = (
+        MIN_HEAD_RADIUS_MM <= radius <= MAX_HEAD_RADIUS_MM
+        and radial_error < 0.12 * radius
+        and np.ptp(peak.points[:, Y]) > 2.3 * radius
+    )
+    return np.asarray(centre) if is_head else None
+
+
+def _has_several_people(people: list[Shoulders], heads: list[FloatArray]) -> bool:
+    if not people:
+        return len(heads) > 1
+    # One person can give several peaks: a hole under the chin may detach the head.
+    positions = np.array([person.neck_base for person in people] + heads)[:, [X, Z]]
+    distances = np.linalg.norm(positions - positions[0], axis=1)
+    return bool(distances.max() > SAME_PERSON_DISTANCE_RATIO * people[0].width_mm)

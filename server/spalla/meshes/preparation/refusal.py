@@ -1,0 +1,26 @@
+from enum import StrEnum
+
+
+class RefusalCause(StrEnum):
+    UNREADABLE_FILE = "unreadable_file"
+    IMPLAUSIBLE_SIZE = "implausible_size"
+    WRONG_AXIS = "wrong_axis"
+    SEVERAL_PEOPLE = "several_people"
+    NO_SHOULDERS = "no_shoulders"
+    CHIN_NOT_SEPARABLE = "chin_not_separable"
+    CUT_TOO_LOW = "cut_too_low"
+    OBSTRUCTED = "obstructed"
+    TOO_FRAGMENTED = "too_fragmented"
+
+
+class MeshRefusedError(Exception):
+    """The source cannot be turned into a mesh that is both usable and face-free."""
+
+    def __init__(self, cause: RefusalCause, message: str) -> None:
+        # Both go into `args`, so that the error can be pickled out of a child process.
+        super().__init__(cause, message)
+        self.cause = cause
+        self.message = message
+
+    def __str__(self) -> str:
+        return self.message
