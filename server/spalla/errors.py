@@ -22,7 +22,6 @@ class ErrorCode(StrEnum):
     CONSENT_REQUIRED = "consent_required"
     PROCESSING_STARTED = "processing_started"
     OFFSET_MISMATCH = "offset_mismatch"
-    UPLOAD_DISPLACED = "upload_displaced"
     UPLOAD_EXPIRED = "upload_expired"
     SESSION_GONE = "session_gone"
     STORAGE_FULL = "storage_full"
@@ -51,8 +50,7 @@ HTTP_STATUSES = {
     ErrorCode.CONSENT_REQUIRED: 422,
     ErrorCode.PROCESSING_STARTED: 409,
     ErrorCode.OFFSET_MISMATCH: 409,
-    ErrorCode.UPLOAD_DISPLACED: 409,
-    ErrorCode.UPLOAD_EXPIRED: 410,
+    ErrorCode.UPLOAD_EXPIRED: 404,
     ErrorCode.SESSION_GONE: 410,
     ErrorCode.STORAGE_FULL: 507,
     ErrorCode.MESH_REJECTED: 422,

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, Connection, String, event
+from sqlalchemy import Computed, Connection, Index, String, event, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, Mapper, mapped_column
 
@@ -18,6 +18,13 @@ RETENTION_DAYS_AFTER_SCAN = 180
 
 class Order(Base):
     __tablename__ = "orders"
+    __table_args__ = (
+        Index(
+            "ix_orders_with_videos",
+            "video_delete_by",
+            postgresql_where=text("stored_session_id IS NOT NULL"),
+        ),
+    )
     # Reads the generated column back in the same statement.
     __mapper_args__: ClassVar[dict[str, Any]] = {"eager_defaults": True}  # type: ignore[misc]
 

@@ -10,8 +10,8 @@ import fcntl
 import os
 import secrets
 import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
@@ -25,6 +25,10 @@ LOCK_POLL_INTERVAL_S = 0.005
 
 class NotWriterError(Exception):
     """The request's offset is stale, or a newer request has displaced it."""
+
+
+class VerificationRunningError(Exception):
+    """Another worker holds the upload's verification lock."""
 
 
 def get_uploads_directory(staging_directory: Path) -> Path:
@@ -120,6 +124,24 @@ class StagedUpload:
     def sync_offset(self) -> int:
         """Return the number of bytes received, once all of them are durable."""
         return _sync_path(self.data_path)
+
+    @contextmanager
+    def hold_verification_lock(self) -> Iterator[None]:
+        """Exclude other workers and the purge. The lock ends with its process."""
+        with self.data_path.open("r+b") as data_file:
+            try:
+                fcntl.flock(data_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
+            except BlockingIOError:
+                raise VerificationRunningError from None
+            yield
+
+    def is_under_verification(self) -> bool:
+        try:
+            with suppress(FileNotFoundError), self.hold_verification_lock():
+                pass
+        except VerificationRunningError:
+            return True
+        return False
 
     @asynccontextmanager
     async def open_writer(self, offset: int) -> AsyncIterator[ChunkWriter]:

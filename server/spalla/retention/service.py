@@ -1,0 +1,125 @@
+"""Starts deletions. Each discards its media at once, and leaves the bytes to the purge job."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from spalla.batches import iterate_ids
+from spalla.clock import get_current_time
+from spalla.context import AppContext
+from spalla.errors import DomainError, ErrorCode
+from spalla.orders.models import Order
+from spalla.orders.notifications import notify_order_changed
+from spalla.orders.service import change_status, lock_order
+from spalla.orders.status import OrderStatus
+from spalla.retention.models import Deletion, DeletionCause, DeletionStatus
+from spalla.retention.purge import enqueue_purge
+from spalla.retention.schemas import DeletionFilter, StaffDeletion
+from spalla.uploads import scans
+from spalla.uploads.models import ScanState
+
+REQUEST_CAUSES = (DeletionCause.PLAYER_REQUEST, DeletionCause.STAFF_REQUEST)
+STATUSES_NEEDING_VIDEOS = (OrderStatus.SCANNED, OrderStatus.UPLOADED, OrderStatus.PROCESSING)
+
+
+def request_deletion(context: AppContext, order_id: UUID, cause: DeletionCause) -> Deletion:
+    """Delete every session that exists now, and keep the mesh. A repeat returns the same row."""
+    with context.begin() as session:
+        order = lock_order(session, order_id)
+        deletion = _find_current_request(session, order_id)
+        if deletion is None:
+            for scan in scans.list_active_scans(session, order_id):
+                scans.delete_scan(order, scan)
+            _reset_if_unbuildable(session, order)
+            deletion = _add_deletion(session, order, cause)
+        elif deletion.status is DeletionStatus.FAILED:
+            deletion.status = DeletionStatus.REQUESTED
+    if deletion.purged_at is None:
+        enqueue_purge(context, deletion.id)
+    return deletion
+
+
+def get_current_request(context: AppContext, order_id: UUID) -> Deletion:
+    with context.begin() as session:
+        deletion = _find_current_request(session, order_id)
+    if deletion is None:
+        raise DomainError(ErrorCode.NOT_FOUND, "No deletion request covers the current scan.")
+    return deletion
+
+
+def cancel_order(context: AppContext, order_id: UUID) -> Order:
+    """Block uploads and placement, and delete all media. A repeat changes nothing."""
+    with context.begin() as session:
+        order = lock_order(session, order_id)
+        if order.cancelled_at is not None:
+            return order
+        order.cancelled_at = get_current_time()
+        for scan in scans.list_active_scans(session, order_id):
+            scans.delete_scan(order, scan)
+        deletion = _add_deletion(session, order, DeletionCause.CANCELLATION)
+    enqueue_purge(context, deletion.id)
+    return order
+
+
+def delete_due_media(context: AppContext) -> None:
+    """Delete everything whose date has begun in UTC, however long ago."""
+    is_due = Order.video_delete_by <= get_current_time().date()
+    with_videos = select(Order.id).where(is_due, Order.stored_session_id.is_not(None))
+    for order_id in iterate_ids(context, with_videos):
+        _delete_if_due(context, order_id)
+
+
+def list_deletions(context: AppContext, deletion_filter: DeletionFilter) -> list[StaffDeletion]:
+    statement = select(Deletion).order_by(Deletion.sequence_number.desc())
+    if deletion_filter.status is not None:
+        statement = statement.filter_by(status=deletion_filter.status)
+    statement = statement.limit(deletion_filter.limit).offset(deletion_filter.offset)
+    with context.begin() as session:
+        return [StaffDeletion.model_validate(row) for row in session.scalars(statement)]
+
+
+def _delete_if_due(context: AppContext, order_id: UUID) -> None:
+    """A re-scan in progress is not due: it expires by its own rule."""
+    with context.begin() as session:
+        order = lock_order(session, order_id)
+        # A re-scan or a delivery date may have moved the date since the order was selected.
+        if order.video_delete_by is None or order.video_delete_by > get_current_time().date():
+            return
+        scan = scans.find_scan(session, order_id, ScanState.STORED)
+        if scan is None:
+            return
+        if scan is not None:
+            scans.delete_scan(order, scan)
+        _reset_if_unbuildable(session, order)
+        deletion = _add_deletion(session, order, DeletionCause.SCHEDULE)
+    enqueue_purge(context, deletion.id)
+
+
+def _find_current_request(session: Session, order_id: UUID) -> Deletion | None:
+    """Return the latest request, unless a scan has started since."""
+    if scans.list_active_scans(session, order_id):
+        return None
+    return session.scalar(
+        select(Deletion)
+        .where(Deletion.order_id == order_id, Deletion.cause.in_(REQUEST_CAUSES))
+        .order_by(Deletion.sequence_number.desc())
+        .limit(1)
+    )
+
+
+def _reset_if_unbuildable(session: Session, order: Order) -> None:
+    """Return an order without videos to Unlocked, unless its placement can go on without them."""
+    has_mesh = False
+    lost_mesh = order.status is OrderStatus.READY_TO_PLACE and not has_mesh
+    if order.status in STATUSES_NEEDING_VIDEOS or lost_mesh:
+        change_status(order, OrderStatus.UNLOCKED)
+    if order.status is OrderStatus.UNLOCKED and not has_mesh:
+        order.scanned_at = None
+
+
+def _add_deletion(session: Session, order: Order, cause: DeletionCause) -> Deletion:
+    deletion = Deletion(order=order, cause=cause)
+    session.add(deletion)
+    notify_order_changed(session, order.id)
+    return deletion
