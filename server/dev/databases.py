@@ -12,7 +12,7 @@ from kombu import Connection
 from psycopg import sql
 
 from dev.context import get_database_url
-from spalla.database import CONNECT_TIMEOUT_S, parse_database_url
+from spalla.database import CONNECT_TIMEOUT_S, convert_to_libpq_url, parse_database_url
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 
@@ -65,8 +65,7 @@ def _get_database_name(database_url: str) -> str:
 
 
 def _replace_database_name(database_url: str, name: str) -> str:
-    url = parse_database_url(database_url).set(drivername="postgresql", database=name)
-    return url.render_as_string(hide_password=False)
+    return convert_to_libpq_url(parse_database_url(database_url).set(database=name))
 
 
 def _connect_to_server(database_url: str) -> psycopg.Connection:

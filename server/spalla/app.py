@@ -5,6 +5,7 @@ from spalla.body_limit import BodyLimitMiddleware
 from spalla.context import AppContext
 from spalla.dependencies import get_staff_name
 from spalla.error_handlers import add_error_handlers
+from spalla.events import router as events
 from spalla.meshes import router as meshes
 from spalla.orders import router as orders
 from spalla.placement import router as placement
@@ -41,6 +42,7 @@ def create_routed_app() -> FastAPI:
         prefix="/staff", tags=["staff"], dependencies=[Depends(get_staff_name)]
     )
     app.include_router(health.router)
+    app.include_router(events.router)
     app.include_router(sheet.router)
     for feature in (unlock, orders, uploads, meshes, placement, retention):
         app.include_router(feature.router)

@@ -13,13 +13,14 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
+JSON_LIMIT_BYTES = 64 * KILOBYTE
 
 _SCOPE_KEY = "spalla.body_limit"
 
 
 @dataclass
 class _BodyLimit:
-    max_bytes: int = 64 * KILOBYTE
+    max_bytes: int = JSON_LIMIT_BYTES
     body_name: str = "JSON body"
 
     def check_size(self, byte_count: int) -> None:

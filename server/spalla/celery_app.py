@@ -4,6 +4,7 @@ from spalla.context import AppContext
 from spalla.jobs import Task
 from spalla.meshes import tasks as mesh_tasks
 from spalla.placement import tasks as placement_tasks
+from spalla.queue import create_celery
 from spalla.retention import tasks as retention_tasks
 from spalla.unlock import tasks as unlock_tasks
 from spalla.uploads import tasks as upload_tasks
@@ -21,7 +22,7 @@ CLEANUP_TIMEOUT_S = 30
 
 
 def create_celery_app(context: AppContext) -> Celery:
-    celery = Celery("spalla", broker=context.settings.broker_url.get_secret_value())
+    celery = create_celery(context.settings.broker_url.get_secret_value())
     celery.conf.update(
         task_ignore_result=True,
         task_acks_late=True,

@@ -33,6 +33,11 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def convert_to_libpq_url(url: str | URL) -> str:
+    """Return `url` without a driver name, for connections that bypass SQLAlchemy."""
+    return make_url(url).set(drivername="postgresql").render_as_string(hide_password=False)
+
+
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
     return create_engine(
         parse_database_url(database_url),

@@ -1,13 +1,36 @@
-"""The producer side of background jobs."""
+"""The broker connection, and the producer side of background jobs."""
 
 import logging
+import ssl
 from functools import cached_property
 from typing import TYPE_CHECKING, Protocol
+from urllib.parse import urlsplit
 
 if TYPE_CHECKING:
     from celery import Celery
 
 logger = logging.getLogger(__name__)
+
+BROKER_TIMEOUT_S = 5
+
+
+def create_celery(broker_url: str) -> "Celery":
+    # Imported on first use, to keep it off the CLI's start-up path.
+    from celery import Celery
+
+    celery = Celery("spalla", broker=broker_url, set_as_current=False)
+    url = urlsplit(broker_url)
+    # Celery does not verify a broker's certificate unless told to.
+    celery.conf.broker_use_ssl = {
+        "rediss": {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True},
+        "amqps": {"cert_reqs": ssl.CERT_REQUIRED, "server_hostname": url.hostname},
+    }.get(url.scheme, False)
+    if url.scheme.startswith("redis"):
+        celery.conf.broker_transport_options = {
+            "socket_connect_timeout": BROKER_TIMEOUT_S,
+            "socket_timeout": BROKER_TIMEOUT_S,
+        }
+    return celery
 
 
 class JobQueue(Protocol):
@@ -21,11 +44,13 @@ class CeleryJobQueue:
 
     @cached_property
     def _celery(self) -> "Celery":
-        # Imported on first use, to keep it off the CLI's start-up path.
-        from celery import Celery
-
-        celery = Celery(broker=self._broker_url, set_as_current=False)
-        celery.conf.update(task_publish_retry=False, broker_transport_options={"max_retries": 0})
+        celery = create_celery(self._broker_url)
+        # A request must not wait for a broker that is down.
+        celery.conf.broker_transport_options = {
+            **celery.conf.broker_transport_options,
+            "max_retries": 0,
+        }
+        celery.conf.task_publish_retry_policy = {"max_retries": 1, "interval_start": 0}
         return celery
 
     def enqueue(self, task_name: str, *args: str) -> None:
