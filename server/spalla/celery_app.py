@@ -3,7 +3,6 @@ from celery import Celery
 from spalla.context import AppContext
 from spalla.jobs import Task
 from spalla.meshes import tasks as mesh_tasks
-from spalla.placement import tasks as placement_tasks
 from spalla.queue import create_celery
 from spalla.retention import tasks as retention_tasks
 from spalla.unlock import tasks as unlock_tasks
@@ -13,7 +12,6 @@ TASKS = [
     *unlock_tasks.TASKS,
     *upload_tasks.TASKS,
     *mesh_tasks.TASKS,
-    *placement_tasks.TASKS,
     *retention_tasks.TASKS,
 ]
 

@@ -41,7 +41,8 @@ def crop_roughly(mesh: trimesh.Trimesh, cut: NeckCut, box: FloatArray) -> trimes
             cut.measure_distances(mesh.vertices) > margin_mm,
         ]
     )
-    return select_faces(mesh, ~is_outside[mesh.faces].all(axis=1).any(axis=1))
+    is_face_outside = np.asarray(is_outside[mesh.faces].all(axis=1))
+    return select_faces(mesh, ~np.asarray(is_face_outside.any(axis=1)))
 
 
 def crop_exactly(mesh: trimesh.Trimesh, cut: NeckCut, box: FloatArray) -> trimesh.Trimesh:

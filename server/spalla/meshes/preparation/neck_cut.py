@@ -42,7 +42,8 @@ class NeckCut:
     @property
     def normal(self) -> FloatArray:
         """The unit normal, toward the head."""
-        return np.array([0, 1, self.slope]) / np.hypot(1, self.slope)
+        angle = np.arctan(self.slope)
+        return np.array([0, np.cos(angle), np.sin(angle)])
 
     def measure_distances(self, points: FloatArray) -> FloatArray:
         """Return signed distances, positive on the head's side."""

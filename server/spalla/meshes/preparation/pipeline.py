@@ -1,3 +1,5 @@
+import hashlib
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
@@ -8,10 +10,10 @@ from spalla.meshes.preparation.neck_cut import NeckCut, find_neck_cut
 from spalla.meshes.preparation.options import PreparationOptions
 from spalla.meshes.preparation.orientation import locate_player
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
-from spalla.meshes.preparation.result import PreparedMesh
 from spalla.meshes.preparation.source import build_stated_transform, load_source
 from spalla.meshes.preparation.surface import FloatArray, X, sample_points
 from spalla.meshes.preparation.torso import OUTER_BOX_RATIOS, find_torso_box
+from spalla.meshes.schemas import MeshSummary
 
 MAX_TRIANGLE_COUNT = 60_000
 MAX_SIZE_BYTES = 1_500_000
@@ -19,6 +21,12 @@ MAX_SIZE_BYTES = 1_500_000
 DECIMATED_TRIANGLE_COUNT = 56_000
 # Fraction of the shoulder width; a cut that reaches further takes the rest's place with it.
 MAX_RIM_REACH_RATIO = 0.36
+
+
+@dataclass(frozen=True)
+class PreparedMesh:
+    glb: bytes
+    summary: MeshSummary
 
 
 def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh:
@@ -44,12 +52,15 @@ def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh
     rim = editing.find_rim(body, cut)
     _check_rim(rim, width_mm, options.lower_cut_mm)
     capped = _add_cap(editing.orient_outward(body), rim, cut)
-    return PreparedMesh(
-        glb=_export_glb(capped),
+    glb = _export_glb(capped)
+    summary = MeshSummary(
+        size_bytes=len(glb),
         triangle_count=len(capped.faces),
         shoulder_width_mm=round(width_mm),
+        source_sha256=hashlib.sha256(source_path.read_bytes()).hexdigest(),
         mesh_to_source=np.linalg.inv(source_to_mesh).tolist(),
     )
+    return PreparedMesh(glb, summary)
 
 
 def _transform_mesh(mesh: trimesh.Trimesh, transform: FloatArray) -> trimesh.Trimesh:
@@ -92,7 +103,7 @@ def _add_cap(body: trimesh.Trimesh, rim: FloatArray, cut: NeckCut) -> trimesh.Tr
 
 
 def _export_glb(mesh: trimesh.Trimesh) -> bytes:
-    glb = trimesh.exchange.gltf.export_glb(trimesh.Scene({"shoulder": mesh}), include_normals=True)
+    glb = trimesh.exchange.gltf.export_glb(mesh.scene(), include_normals=True)
     if len(mesh.faces) > MAX_TRIANGLE_COUNT or len(glb) > MAX_SIZE_BYTES:
         raise MeshRefusedError(
             RefusalCause.TOO_FRAGMENTED,

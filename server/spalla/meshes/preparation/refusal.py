@@ -1,5 +1,7 @@
 from enum import StrEnum
 
+from spalla.errors import DomainError, ErrorCode
+
 
 class RefusalCause(StrEnum):
     UNREADABLE_FILE = "unreadable_file"
@@ -13,14 +15,9 @@ class RefusalCause(StrEnum):
     TOO_FRAGMENTED = "too_fragmented"
 
 
-class MeshRefusedError(Exception):
+class MeshRefusedError(DomainError):
     """The source cannot be turned into a mesh that is both usable and face-free."""
 
     def __init__(self, cause: RefusalCause, message: str) -> None:
-        # Both go into `args`, so that the error can be pickled out of a child process.
-        super().__init__(cause, message)
+        super().__init__(ErrorCode.MESH_REJECTED, message)
         self.cause = cause
-        self.message = message
-
-    def __str__(self) -> str:
-        return self.message

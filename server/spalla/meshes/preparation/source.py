@@ -5,11 +5,13 @@ from pathlib import Path
 import numpy as np
 import trimesh
 
-from spalla.meshes.preparation.options import MILLIMETRES_PER_UNIT, PreparationOptions
+from spalla.meshes.preparation.options import (
+    MILLIMETRES_PER_UNIT,
+    PreparationOptions,
+    parse_file_type,
+)
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.surface import FloatArray
-
-FILE_TYPES = ("glb", "obj", "ply")
 
 
 def load_source(path: Path) -> trimesh.Trimesh:
@@ -44,12 +46,7 @@ def build_stated_transform(options: PreparationOptions) -> FloatArray:
 
 
 def _read_scene(path: Path) -> trimesh.Scene:
-    file_type = path.suffix.lower().removeprefix(".")
-    if file_type not in FILE_TYPES:
-        raise MeshRefusedError(
-            RefusalCause.UNREADABLE_FILE,
-            f"The file extension must be .glb, .obj or .ply, not '{path.suffix}'.",
-        )
+    file_type = parse_file_type(path.name)
     with path.open("rb") as file:
         try:
             # The empty resolver keeps a file from pulling in other files that it names.

@@ -1,3 +1,0 @@
-from spalla.jobs import Task
-
-TASKS: list[Task] = []
