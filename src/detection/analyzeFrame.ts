@@ -1,0 +1,66 @@
+import { type Board, BOARD_OUTPUT, decodeBoard } from './board';
+import { selectRegion, type TrackerState, updateTracker } from './playerTracker';
+import { decodePose, encodeRegion, type Player } from './pose';
+
+export interface FrameAnalysis {
+  board: Board | null;
+  player: Player | null;
+  /** The frame's mean luma, in 0..1. */
+  brightness: number;
+}
+
+export interface AnalysisStep {
+  analysis: FrameAnalysis;
+  /** The state to pass with the next frame. */
+  state: TrackerState;
+}
+
+export type ModelName = 'board' | 'cropper' | 'pose';
+
+/** Runs a model on float32 tensors: the signature of fast-tflite's runSync. */
+export type ModelRunner = (inputs: ArrayBuffer[]) => ArrayBuffer[];
+
+/** Returns the inputs of the cropper, whose output is the pose model's input. */
+export function createCropperInputs(
+  frame: ArrayBuffer,
+  state: TrackerState
+): ArrayBuffer[] {
+  'worklet';
+  return [frame, encodeRegion(selectRegion(state)).buffer as ArrayBuffer];
+}
+
+/** Decodes one frame's model outputs. The result holds no reference to the buffers. */
+export function decodeOutputs(
+  boardOutputs: ArrayBuffer[],
+  poseOutputs: ArrayBuffer[],
+  state: TrackerState
+): AnalysisStep {
+  'worklet';
+  const boardOutput = new Float32Array(boardOutputs[0]!);
+  const board = decodeBoard(boardOutput);
+  const pose = decodePose(
+    new Float32Array(poseOutputs[0]!),
+    new Float32Array(poseOutputs[1]!),
+    selectRegion(state)
+  );
+  const nextState = updateTracker(state, pose);
+  return {
+    analysis: {
+      board,
+      player: nextState.pose?.player ?? null,
+      brightness: boardOutput[BOARD_OUTPUT.brightness]!,
+    },
+    state: nextState,
+  };
+}
+
+/** Analyses one frame in the layout that frame.ts describes. */
+export function analyzeFrame(
+  frame: ArrayBuffer,
+  runners: Record<ModelName, ModelRunner>,
+  state: TrackerState
+): AnalysisStep {
+  'worklet';
+  const crop = runners.cropper(createCropperInputs(frame, state));
+  return decodeOutputs(runners.board([frame]), runners.pose(crop), state);
+}
