@@ -1,0 +1,28 @@
+const UNTRANSPILED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'expo',
+  'immer',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'three',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.(glb|tflite|wasm)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+  testTimeout: 60_000,
+};
