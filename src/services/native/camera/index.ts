@@ -1,0 +1,5 @@
+import type { CameraServices } from '../../camera';
+
+export function createCameraServices(): CameraServices {
+  return {};
+}

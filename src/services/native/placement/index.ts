@@ -1,0 +1,5 @@
+import type { PlacementServices } from '../../placement';
+
+export function createPlacementServices(): PlacementServices {
+  return {};
+}

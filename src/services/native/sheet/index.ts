@@ -1,0 +1,5 @@
+import type { SheetServices } from '../../sheet';
+
+export function createSheetServices(): SheetServices {
+  return {};
+}

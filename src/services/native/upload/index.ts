@@ -1,0 +1,5 @@
+import type { UploadServices } from '../../upload';
+
+export function createUploadServices(): UploadServices {
+  return {};
+}

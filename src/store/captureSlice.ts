@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const captureSlice = createSlice({
+  name: 'capture',
+  initialState: {},
+  reducers: {},
+});
