@@ -1,0 +1,6 @@
+import type { CameraServices } from '../../../src/services/camera';
+import type { StandInContext } from '../context';
+
+export function createCameraStandIns(_context: StandInContext): CameraServices {
+  return {};
+}

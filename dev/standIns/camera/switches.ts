@@ -1,0 +1,3 @@
+import type { SwitchDefinition } from '../../switches';
+
+export const CAMERA_SWITCHES: SwitchDefinition[] = [];

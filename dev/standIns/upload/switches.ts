@@ -1,0 +1,3 @@
+import type { SwitchDefinition } from '../../switches';
+
+export const UPLOAD_SWITCHES: SwitchDefinition[] = [];
