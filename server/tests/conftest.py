@@ -22,6 +22,7 @@ from spalla.staff.service import create_api_key
 from spalla.unlock.credentials import store_code
 from spalla.unlock.tokens import issue_token
 from tests.fakes import RecordingJobQueue, RecordingMailer
+from tests.smtp_server import run_smtp_server
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -154,3 +155,10 @@ def s3_store(s3_endpoint_url):
         Bucket=store.bucket, VersioningConfiguration={"Status": "Enabled"}
     )
     return store
+
+
+@pytest.fixture
+def inbox():
+    """The messages of a local SMTP server without TLS."""
+    with run_smtp_server() as inbox:
+        yield inbox

@@ -25,6 +25,7 @@ class SmtpMailer:
     def send_email(self, email: Email) -> None:
         # Imported on first use, to keep them off the CLI's start-up path.
         from aiosmtplib import SMTPException
+        from email_validator import validate_email
         from fastapi_mail import (
             ConnectionConfig,
             FastMail,
@@ -46,9 +47,11 @@ class SmtpMailer:
             MAIL_FROM_NAME=SENDER_NAME,
             TIMEOUT=TIMEOUT_S,
         )
+        # Many servers lack SMTPUTF8, so an international domain is sent in its ASCII form.
+        address = validate_email(email.recipient, check_deliverability=False)
         # Mail clients prefer the last alternative, so the HTML goes second.
         message = MessageSchema(
-            recipients=[NameEmail("", email.recipient)],
+            recipients=[NameEmail("", address.ascii_email or address.normalized)],
             reply_to=[NameEmail("", self.reply_to)],
             subject=email.subject,
             subtype=MessageType.plain,

@@ -1,0 +1,136 @@
+"""Runs the production entry points against local PostgreSQL, Redis, S3 and SMTP servers.
+
+RUNTIME_PYTHON selects the interpreter, such as one with only requirements.txt installed.
+"""
+
+import json
+import os
+import shutil
+import subprocess
+import sys
+from contextlib import contextmanager
+from datetime import timedelta
+
+import httpx
+import pytest
+from sqlalchemy import select
+
+from spalla.clock import get_current_time
+from spalla.queue import CeleryJobQueue
+from spalla.unlock.codes import format_code
+from spalla.unlock.models import UnlockFailure
+from tests.processes import SERVER_DIRECTORY, find_free_port, is_port_open, run_process, wait_until
+
+PYTHON = os.environ.get("RUNTIME_PYTHON", sys.executable)
+WRONG_ATTEMPT = {"code": "AAAABBBBCCCC", "deviceId": "phone"}
+
+
+@pytest.fixture
+def environment(context, production_variables, database_url, s3_store, inbox):
+    return {
+        **os.environ,
+        **production_variables,
+        "DATABASE_URL": database_url,
+        "BROKER_URL": f"redis://127.0.0.1:{find_free_port()}/0",
+        "S3_BUCKET": s3_store.bucket,
+        "S3_ENDPOINT_URL": s3_store.endpoint_url,
+        "SMTP_PORT": str(inbox.port),
+        "SMTP_SECURITY": "none",
+    }
+
+
+@pytest.fixture
+def log_path(tmp_path):
+    return tmp_path / "process.log"
+
+
+@pytest.fixture
+def run_api(log_path):
+    @contextmanager
+    def run(environment):
+        port = find_free_port()
+        arguments = [PYTHON, "-m", "spalla.production.api", f"--port={port}"]
+        with (
+            log_path.open("w") as log,
+            run_process(arguments, environment, stdout=log, stderr=log),
+            httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=30) as client,
+        ):
+            wait_until(lambda: is_port_open(port))
+            yield client
+
+    return run
+
+
+def run_module(environment, *arguments):
+    return subprocess.run(
+        [PYTHON, "-m", *arguments], cwd=SERVER_DIRECTORY, env=environment, capture_output=True
+    )
+
+
+def list_failure_networks(context):
+    with context.begin() as session:
+        return session.scalars(select(UnlockFailure.client_network)).all()
+
+
+@pytest.mark.parametrize(
+    "arguments",
+    [
+        ("spalla.production.api",),
+        ("celery", "-A", "spalla.production.worker", "worker"),
+        ("spalla.admin", "list-orders"),
+    ],
+    ids=["api", "worker", "cli"],
+)
+def test_entry_point_refuses_a_placeholder_secret(environment, arguments):
+    result = run_module({**environment, "TOKEN_SIGNING_KEY": "changeme"}, *arguments)
+
+    assert result.returncode == 1
+    assert result.stderr == b"Invalid settings: TOKEN_SIGNING_KEY: must not be a placeholder\n"
+
+
+def test_order_is_emailed_and_unlocked_with_json_logs_free_of_secrets(
+    environment, run_api, inbox, log_path
+):
+    api_key = (
+        run_module(environment, "spalla.admin", "create-api-key", "shop").stdout.decode().strip()
+    )
+    staff_headers = {"Authorization": f"Bearer {api_key}"}
+    creation = {"instrument": "violin", "size": "4/4", "email": "player@example.com"}
+
+    with run_api(environment) as api:
+        code = api.post("/staff/orders", json=creation, headers=staff_headers).json()["code"]
+        token = api.post("/unlock", json={"code": code, "deviceId": "phone"}).json()["token"]
+        api.get("/staff/orders", params={"search": "player@example.com"}, headers=staff_headers)
+
+    log = log_path.read_text()
+    assert format_code(code) in inbox.messages[0].get_body(["plain"]).get_content()
+    assert [json.loads(line)["status"] for line in log.splitlines()] == [201, 200, 200]
+    assert [secret for secret in (api_key, code, token, "player") if secret in log] == []
+
+
+@pytest.mark.parametrize(
+    ("trusted_proxies", "expected"), [("127.0.0.1", "192.0.2.9"), ("192.0.2.1", "127.0.0.1")]
+)
+def test_forwarded_address_counts_only_from_a_trusted_proxy(
+    context, environment, run_api, trusted_proxies, expected
+):
+    with run_api({**environment, "TRUSTED_PROXIES": trusted_proxies}) as api:
+        api.post("/unlock", json=WRONG_ATTEMPT, headers={"X-Forwarded-For": "192.0.2.8, 192.0.2.9"})
+
+    assert list_failure_networks(context) == [expected]
+
+
+@pytest.mark.skipif(not shutil.which("redis-server"), reason="redis-server is not installed")
+def test_worker_runs_a_job_from_redis(context, environment):
+    with context.begin() as session:
+        failed_at = get_current_time() - timedelta(days=2)
+        session.add(UnlockFailure(client_network="192.0.2.1", failed_at=failed_at))
+    port = httpx.URL(environment["BROKER_URL"]).port
+    redis = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+    worker = [PYTHON, "-m", "celery", "-A", "spalla.production.worker", "worker", "-c", "1"]
+
+    with run_process(redis, environment), run_process(worker, environment):
+        wait_until(lambda: is_port_open(port))
+        CeleryJobQueue(environment["BROKER_URL"]).enqueue("unlock.purge_old_failures")
+
+        assert wait_until(lambda: list_failure_networks(context) == [])
