@@ -1,34 +1,48 @@
-"""Stores a scan for a seeded order, through the same services as the phone and the worker."""
+"""Gives a seeded order a stored scan. Verification is skipped, to keep seeding fast."""
 
-import shutil
-from collections.abc import Sequence
-from pathlib import Path
 from uuid import UUID, uuid4
 
+from dev.context import REPOSITORY_DIRECTORY
 from spalla.clock import get_current_time
 from spalla.context import AppContext
-from spalla.uploads import service
-from spalla.uploads.models import ConsentSubject
-from spalla.uploads.schemas import Consent, UploadCreation
-from spalla.uploads.verification import verify_upload
-from spalla.uploads.video import MIN_DURATION_S, compute_sha256
+from spalla.orders.service import lock_order
+from spalla.uploads.models import ConsentSubject, ScanSession, ScanState, Upload, UploadStatus
+from spalla.uploads.video import compute_sha256
+
+CLIP_PATHS = [REPOSITORY_DIRECTORY / "dev/samples" / name for name in ("arc.mp4", "arc-back.mp4")]
+CLIP_DURATION_S = 30
+CLIP_COVERAGE_PCT = 100
 
 
-def store_scan(context: AppContext, order_id: UUID, video_paths: Sequence[Path]) -> None:
-    """Take an Unlocked order to Uploaded, with one file for each pass."""
-    session_id = str(uuid4())
-    consent = Consent(subject=ConsentSubject.SELF, confirmed=True, confirmed_at=get_current_time())
-    for pass_number, path in enumerate(video_paths, start=1):
-        creation = UploadCreation(
-            session_id=session_id,
-            pass_number=pass_number,
-            bytes_total=path.stat().st_size,
-            sha256=compute_sha256(path),
-            duration_s=MIN_DURATION_S,
-            board_coverage_pct=100,
-            consent=consent,
+def seed_stored_scan(context: AppContext, order_id: UUID) -> None:
+    """Store the sample clips as the order's scan. Its status and dates stay as they are."""
+    with context.begin() as session:
+        order = lock_order(session, order_id)
+        order.stored_session_id = str(uuid4())
+        scan = ScanSession(
+            order_id=order_id,
+            client_session_id=order.stored_session_id,
+            state=ScanState.STORED,
+            consent_subject=ConsentSubject.SELF,
+            consent_confirmed=True,
+            consent_confirmed_at=order.scanned_at or get_current_time(),
         )
-        upload = service.start_upload(context, order_id, creation)
-        shutil.copyfile(path, service.get_staged_upload(context, upload.id).data_path)
-        service.sync_progress(context, upload)
-        verify_upload(context, upload.id)
+        for pass_number, path in enumerate(CLIP_PATHS, start=1):
+            size_bytes, sha256 = path.stat().st_size, compute_sha256(path)
+            upload = Upload(
+                id=uuid4(),
+                scan=scan,
+                pass_number=pass_number,
+                status=UploadStatus.STORED,
+                bytes_total=size_bytes,
+                sha256=sha256,
+                reported_duration_s=CLIP_DURATION_S,
+                reported_coverage_pct=CLIP_COVERAGE_PCT,
+                stored_size_bytes=size_bytes,
+                stored_sha256=sha256,
+                measured_duration_s=CLIP_DURATION_S,
+                measured_coverage_pct=CLIP_COVERAGE_PCT,
+                analysed_frame_count=CLIP_DURATION_S,
+            )
+            session.add(upload)
+            context.media_store.put_file(upload.object_key, path)
