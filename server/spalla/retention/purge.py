@@ -10,6 +10,7 @@ from spalla.batches import iterate_ids
 from spalla.clock import get_current_time
 from spalla.context import AppContext
 from spalla.media.store import MediaStoreError
+from spalla.meshes.service import purge_discarded_meshes
 from spalla.orders.notifications import notify_order_changed
 from spalla.orders.service import lock_order
 from spalla.retention.models import Deletion, DeletionStatus
@@ -37,6 +38,8 @@ def purge_deletion(context: AppContext, deletion_id: UUID) -> None:
     failure = None
     try:
         is_purged = purge_discarded_uploads(context, order_id)
+        with context.begin() as session:
+            purge_discarded_meshes(session, context.media_store, order_id)
         if not is_purged:
             return
     except (MediaStoreError, OSError) as error:

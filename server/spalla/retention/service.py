@@ -9,6 +9,8 @@ from spalla.batches import iterate_ids
 from spalla.clock import get_current_time
 from spalla.context import AppContext
 from spalla.errors import DomainError, ErrorCode
+from spalla.meshes.models import Mesh
+from spalla.meshes.service import discard_meshes, find_stored_mesh
 from spalla.orders.models import Order
 from spalla.orders.notifications import notify_order_changed
 from spalla.orders.service import change_status, lock_order
@@ -21,6 +23,7 @@ from spalla.uploads.models import ScanState
 
 REQUEST_CAUSES = (DeletionCause.PLAYER_REQUEST, DeletionCause.STAFF_REQUEST)
 STATUSES_NEEDING_VIDEOS = (OrderStatus.SCANNED, OrderStatus.UPLOADED, OrderStatus.PROCESSING)
+SCAN_EXPIRED_REASON = "Your last scan reached its deletion date, so we deleted it."
 
 
 def request_deletion(context: AppContext, order_id: UUID, cause: DeletionCause) -> Deletion:
@@ -57,6 +60,7 @@ def cancel_order(context: AppContext, order_id: UUID) -> Order:
         order.cancelled_at = get_current_time()
         for scan in scans.list_active_scans(session, order_id):
             scans.delete_scan(order, scan)
+        discard_meshes(session, order)
         deletion = _add_deletion(session, order, DeletionCause.CANCELLATION)
     enqueue_purge(context, deletion.id)
     return order
@@ -64,10 +68,17 @@ def cancel_order(context: AppContext, order_id: UUID) -> Order:
 
 def delete_due_media(context: AppContext) -> None:
     """Delete everything whose date has begun in UTC, however long ago."""
-    is_due = Order.video_delete_by <= get_current_time().date()
-    with_videos = select(Order.id).where(is_due, Order.stored_session_id.is_not(None))
-    for order_id in iterate_ids(context, with_videos):
-        _delete_if_due(context, order_id)
+    due_orders = select(Order.id).where(Order.video_delete_by <= get_current_time().date())
+    with_videos = due_orders.where(Order.stored_session_id.is_not(None))
+    with_mesh = due_orders.join(Mesh).where(Mesh.deleted_at.is_(None))
+    for statement in (with_videos, with_mesh):
+        for order_id in iterate_ids(context, statement):
+            _delete_if_due(context, order_id)
+
+
+def needs_videos(order: Order) -> bool:
+    """Return whether the order cannot go on without videos, since it has no current mesh."""
+    return order.status in STATUSES_NEEDING_VIDEOS and order.cancelled_at is None
 
 
 def list_deletions(context: AppContext, deletion_filter: DeletionFilter) -> list[StaffDeletion]:
@@ -87,11 +98,14 @@ def _delete_if_due(context: AppContext, order_id: UUID) -> None:
         if order.video_delete_by is None or order.video_delete_by > get_current_time().date():
             return
         scan = scans.find_scan(session, order_id, ScanState.STORED)
-        if scan is None:
+        if scan is None and find_stored_mesh(session, order_id) is None:
             return
         if scan is not None:
             scans.delete_scan(order, scan)
+        discard_meshes(session, order)
         _reset_if_unbuildable(session, order)
+        if order.status is OrderStatus.UNLOCKED and order.rescan_reason is None:
+            order.rescan_reason = SCAN_EXPIRED_REASON
         deletion = _add_deletion(session, order, DeletionCause.SCHEDULE)
     enqueue_purge(context, deletion.id)
 
@@ -110,9 +124,11 @@ def _find_current_request(session: Session, order_id: UUID) -> Deletion | None:
 
 def _reset_if_unbuildable(session: Session, order: Order) -> None:
     """Return an order without videos to Unlocked, unless its placement can go on without them."""
-    has_mesh = False
+    if order.cancelled_at is not None:
+        return
+    has_mesh = find_stored_mesh(session, order.id) is not None
     lost_mesh = order.status is OrderStatus.READY_TO_PLACE and not has_mesh
-    if order.status in STATUSES_NEEDING_VIDEOS or lost_mesh:
+    if needs_videos(order) or lost_mesh:
         change_status(order, OrderStatus.UNLOCKED)
     if order.status is OrderStatus.UNLOCKED and not has_mesh:
         order.scanned_at = None

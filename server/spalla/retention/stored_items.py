@@ -7,10 +7,11 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from spalla.context import AppContext
+from spalla.meshes.service import find_stored_mesh
 from spalla.orders.models import Order
 from spalla.orders.service import lock_order
 from spalla.retention.schemas import DeletionRule, StoredItem, StoredItemKind, StoredItems
-from spalla.retention.service import STATUSES_NEEDING_VIDEOS
+from spalla.retention.service import needs_videos
 from spalla.uploads.models import ScanState, Upload
 from spalla.uploads.scans import find_scan
 from spalla.uploads.service import get_staged_upload
@@ -20,8 +21,7 @@ def list_stored_items(context: AppContext, order_id: UUID) -> StoredItems:
     with context.begin() as session:
         order = lock_order(session, order_id)
         items = list(_describe_items(context, session, order))
-    needs_videos = order.status in STATUSES_NEEDING_VIDEOS and order.cancelled_at is None
-    return StoredItems(items=items, deletion_requires_rescan=needs_videos)
+    return StoredItems(items=items, deletion_requires_rescan=needs_videos(order))
 
 
 def _describe_items(context: AppContext, session: Session, order: Order) -> Iterator[StoredItem]:
@@ -42,6 +42,14 @@ def _describe_items(context: AppContext, session: Session, order: Order) -> Iter
             size_bytes=sum(_get_size_bytes(context, upload) for upload in scan.active_uploads),
             delete_by=scan.expires_at.astimezone(UTC).date(),
             rule=DeletionRule.UNFINISHED_UPLOAD,
+        )
+    if mesh := find_stored_mesh(session, order.id):
+        yield StoredItem(
+            kind=StoredItemKind.MESH,
+            file_count=1,
+            size_bytes=mesh.size_bytes,
+            delete_by=order.video_delete_by,
+            rule=rule,
         )
 
 

@@ -40,9 +40,9 @@ def open_video(
 ) -> tuple[Upload, Iterator[bytes]]:
     """Record the download, and return the video with its content."""
     with context.begin() as session:
-        upload = _get_stored_upload(session, order_id, video_id)
+        object_key = _get_stored_upload(session, order_id, video_id).object_key
     # Opened first, so that an outage of the store records no copy.
-    chunks = context.media_store.read_chunks(upload.object_key)
+    chunks = context.media_store.read_chunks(object_key)
     with context.begin() as session:
         # Under the lock, a deletion either waits for this copy's erasure or prevents the copy.
         lock_order(session, order_id)

@@ -114,7 +114,7 @@ class Upload(Base):
 
     @property
     def object_key(self) -> str:
-        return f"orders/{self.scan.order_id}/videos/{self.id}.mp4"
+        return f"videos/{self.scan.order_id}/{self.id}.mp4"
 
     @property
     def file_name(self) -> str:

@@ -16,6 +16,7 @@ from av.stream import Disposition
 from av.video.stream import VideoStream
 
 from spalla.uploads.coverage import BoardCoverage, measure_coverage
+from spalla.uploads.mp4_boxes import has_mp4_signature, is_truncated
 from spalla.uploads.rejection import RejectionReason, VideoRejectedError
 
 MIN_DURATION_S = 20
@@ -47,6 +48,8 @@ def verify_video(input_path: Path, output_path: Path, expected_sha256: str) -> V
         raise VideoRejectedError(RejectionReason.EMPTY)
     if compute_sha256(input_path) != expected_sha256:
         raise VideoRejectedError(RejectionReason.CHECKSUM_MISMATCH)
+    if is_truncated(input_path):
+        raise VideoRejectedError(RejectionReason.DAMAGED)
     try:
         _remux_video_track(input_path, output_path)
         with _open_mp4(output_path) as container:
@@ -56,7 +59,7 @@ def verify_video(input_path: Path, output_path: Path, expected_sha256: str) -> V
     except av.FFmpegError as error:
         if error.errno in HOST_ERRNOS:
             raise
-        is_mp4 = _has_mp4_signature(input_path)
+        is_mp4 = has_mp4_signature(input_path)
         reason = RejectionReason.DAMAGED if is_mp4 else RejectionReason.NOT_VIDEO
         raise VideoRejectedError(reason) from error
     if coverage.analysed_frame_count == 0:
@@ -72,11 +75,6 @@ def verify_video(input_path: Path, output_path: Path, expected_sha256: str) -> V
 def compute_sha256(path: Path) -> str:
     with path.open("rb") as file:
         return hashlib.file_digest(file, "sha256").hexdigest()
-
-
-def _has_mp4_signature(path: Path) -> bool:
-    with path.open("rb") as file:
-        return file.read(8)[4:] == b"ftyp"
 
 
 def _open_mp4(path: Path) -> InputContainer:

@@ -120,11 +120,10 @@ def test_tolerates_one_second_outside_the_duration_limits(verify_content, durati
         (lambda: random.Random(1).randbytes(5000), RejectionReason.NOT_VIDEO),
         (lambda: create_video(container_format="matroska"), RejectionReason.NOT_VIDEO),
         (create_audio_file, RejectionReason.NO_VIDEO_TRACK),
-        (lambda: create_video()[:-2000], RejectionReason.DAMAGED),
         (lambda: create_video(18.5), RejectionReason.TOO_SHORT),
         (lambda: create_video(241.5), RejectionReason.TOO_LONG),
     ],
-    ids=["empty", "random", "matroska", "audio", "truncated", "short", "long"],
+    ids=["empty", "random", "matroska", "audio", "short", "long"],
 )
 def test_rejects_with_a_reason(get_rejection_reason, create_content, expected):
     assert get_rejection_reason(create_content()) == expected
@@ -132,6 +131,21 @@ def test_rejects_with_a_reason(get_rejection_reason, create_content, expected):
 
 def test_rejects_a_wrong_checksum(get_rejection_reason):
     assert get_rejection_reason(create_video(), "0" * 64) == RejectionReason.CHECKSUM_MISMATCH
+
+
+@pytest.mark.parametrize("share", [0.05, 0.5, 0.8, 0.9, 0.99])
+def test_rejects_a_truncated_file(get_rejection_reason, share):
+    content = create_video(has_audio=True)
+
+    truncated = content[: int(len(content) * share)]
+
+    assert get_rejection_reason(truncated) == RejectionReason.DAMAGED
+
+
+def test_accepts_a_vendor_trailer_after_the_last_box(verify_content):
+    video = verify_content(create_video() + b"camera vendor trailer")
+
+    assert video.duration_s == pytest.approx(20, abs=0.3)
 
 
 def test_rejects_a_truncated_file_whose_header_is_intact(get_rejection_reason):

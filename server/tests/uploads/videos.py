@@ -10,7 +10,9 @@ import numpy as np
 
 from spalla.sheet.board import create_charuco_board
 
-WIDTH, HEIGHT = 360, 480
+# Width and height. Small frames keep the tests fast, but a board needs more pixels.
+PLAIN_FRAME_SIZE = (64, 64)
+BOARD_FRAME_SIZE = (240, 320)
 FRAME_RATE = 4
 LOCATION = "+48.8577+002.2950/"
 ENCODER_OPTIONS = {
@@ -19,11 +21,11 @@ ENCODER_OPTIONS = {
 }
 
 
-def draw_frame(index, has_board):
-    image = np.full((HEIGHT, WIDTH), 255, np.uint8)
+def draw_frame(index, width, height, has_board):
+    image = np.full((height, width), 255, np.uint8)
     if has_board:
-        image[30:450, 30:330] = create_charuco_board().generateImage((300, 420))
-    image[:8, : 1 + index % WIDTH] = 0
+        image[20:300, 20:220] = create_charuco_board().generateImage((200, 280))
+    image[:8, : 1 + index % width] = 0
     return image
 
 
@@ -48,17 +50,18 @@ def create_video(
     first_index=0,
 ):
     """Return a video with one keyframe a second and a location tag."""
+    size = BOARD_FRAME_SIZE if board_duration_s else PLAIN_FRAME_SIZE
     buffer = io.BytesIO()
     options = {"movflags": movflags} if movflags else {}
     with av.open(buffer, "w", format=container_format, container_options=options) as container:
         container.metadata["location"] = LOCATION
         stream = container.add_stream(codec, rate=FRAME_RATE, options=ENCODER_OPTIONS[codec])
-        stream.width, stream.height, stream.gop_size = WIDTH, HEIGHT, FRAME_RATE
+        stream.width, stream.height, stream.gop_size = *size, FRAME_RATE
         stream.codec_context.time_base = Fraction(1, 1000)
         stream.set_display_rotation(rotation)
         audio = container.add_stream("aac", rate=8000, layout="mono") if has_audio else None
         for index in range(int(duration_s * FRAME_RATE)):
-            image = draw_frame(first_index + index, index < board_duration_s * FRAME_RATE)
+            image = draw_frame(first_index + index, *size, index < board_duration_s * FRAME_RATE)
             frame = av.VideoFrame.from_ndarray(image, format="gray")
             jitter_ms = index % 3 * 40 if has_variable_rate else 0
             frame.pts, frame.time_base = index * 1000 // FRAME_RATE + jitter_ms, Fraction(1, 1000)
