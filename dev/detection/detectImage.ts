@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { INITIAL_TRACKER_STATE, type Player, type Point } from '../../src/detection';
 import { decodeBoard } from '../../src/detection/board';
+import { isSettled, SEED_REGIONS } from '../../src/detection/playerTracker';
 import { analyzeFrameAsync, type AsyncModelRunners } from './liteRtModels';
 import { mapToImage, resizeFrame, type RgbImage } from './resizeFrame';
 
@@ -15,7 +16,7 @@ export interface ImageDetection {
 /** The camera delivers no more than this, and the resizer aliases on larger images. */
 const MAX_SHORT_SIDE = 1080;
 /** The tracker sees a photo as a video held still for at most this many frames. */
-const MAX_FRAME_COUNT = 12;
+const MAX_FRAME_COUNT = 16;
 const SETTLED_FRAME_COUNT = 3;
 
 async function readImage(source: string | Buffer, angle: number): Promise<RgbImage> {
@@ -34,17 +35,18 @@ async function findPlayer(
   frame: ArrayBuffer,
   runners: AsyncModelRunners
 ): Promise<Player | null> {
+  const boardOutputs = await runners.board([frame]);
+  const stillRunners = { ...runners, board: async () => boardOutputs };
   let state = INITIAL_TRACKER_STATE;
-  let trackedFrameCount = 0;
-  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
-    const step = await analyzeFrameAsync(frame, runners, state);
-    state = step.state;
-    trackedFrameCount = step.analysis.player ? trackedFrameCount + 1 : 0;
-    if (trackedFrameCount === SETTLED_FRAME_COUNT) {
-      return step.analysis.player;
+  let settledFrameCount = 0;
+  while (state.frameIndex < MAX_FRAME_COUNT && settledFrameCount < SETTLED_FRAME_COUNT) {
+    ({ state } = await analyzeFrameAsync(frame, stillRunners, state));
+    settledFrameCount = isSettled(state) ? settledFrameCount + 1 : 0;
+    if (state.pose === null && state.seedIndex >= SEED_REGIONS.length) {
+      break;
     }
   }
-  return null;
+  return state.pose?.player ?? null;
 }
 
 /** Runs the shipped models on a photo. Results are in pixels of the photo as displayed. */

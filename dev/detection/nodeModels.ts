@@ -22,9 +22,11 @@ function importScripts(scriptPath: string): void {
 /** Loads the shipped models in Node. Call it once per process. */
 export async function loadNodeModels(): Promise<AsyncModelRunners> {
   Object.assign(globalThis, { self: globalThis, importScripts });
-  // Node 21 and later define navigator, which LiteRT.js asks for WebGPU.
-  globalThis.navigator ??= {} as Navigator;
+  // LiteRT.js warns, with a stack trace, that Node has no WebGPU.
+  const { warn } = console;
+  console.warn = () => {};
   await liteRt.loadLiteRt(WASM_DIRECTORY);
+  console.warn = warn;
   const readModel = (modelPath: string): Uint8Array =>
     new Uint8Array(readFileSync(path.join(ROOT_DIRECTORY, modelPath)));
   return compileModels(liteRt, {

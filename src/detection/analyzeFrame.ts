@@ -38,12 +38,8 @@ export function decodeOutputs(
   'worklet';
   const boardOutput = new Float32Array(boardOutputs[0]!);
   const board = decodeBoard(boardOutput);
-  const pose = decodePose(
-    new Float32Array(poseOutputs[0]!),
-    new Float32Array(poseOutputs[1]!),
-    selectRegion(state)
-  );
-  const nextState = updateTracker(state, pose);
+  const pose = decodePose(poseOutputs, selectRegion(state));
+  const nextState = updateTracker(state, pose, board);
   return {
     analysis: {
       board,

@@ -1,26 +1,123 @@
+/**
+ * Chooses where the pose model looks. It runs once a frame, either on the tracked person
+ * or on a seed region. While the tracked person is in doubt the two alternate, and the
+ * likelier player wins: the confident, central one, who is not holding the book.
+ */
+import type { Board } from './board';
+import { computeMidpoint } from './frame';
 import type { Pose, PoseRegion } from './pose';
 
 /** What one frame hands to the next. Plain data, so it can cross worklet runtimes. */
 export interface TrackerState {
   pose: Pose | null;
-  searchIndex: number;
+  /** Consecutive failures to find pose again. */
+  missCount: number;
+  frameIndex: number;
+  seedIndex: number;
 }
 
-export const INITIAL_TRACKER_STATE: TrackerState = { pose: null, searchIndex: 0 };
+export const INITIAL_TRACKER_STATE: TrackerState = {
+  pose: null,
+  missCount: 0,
+  frameIndex: 0,
+  seedIndex: 0,
+};
 
-const SEED_REGIONS: PoseRegion[] = [
-  { center: { x: 0.5, y: 0.85 }, size: 1.8 },
-  { center: { x: 0.5, y: 1 }, size: 2.5 },
-  { center: { x: 0.5, y: 0.65 }, size: 1.2 },
+/** An adult at 1 m, then nearer, a child, nearer still, to each side, and far away. */
+export const SEED_REGIONS: PoseRegion[] = [
+  { center: { x: 0.5, y: 0.8 }, size: 1.65 },
+  { center: { x: 0.5, y: 1 }, size: 2.4 },
+  { center: { x: 0.5, y: 0.65 }, size: 1.1 },
+  { center: { x: 0.5, y: 1.15 }, size: 2.9 },
+  { center: { x: 0.72, y: 0.75 }, size: 1.3 },
+  { center: { x: 0.28, y: 0.75 }, size: 1.3 },
+  { center: { x: 0.5, y: 0.55 }, size: 0.7 },
 ];
+
+const MAX_MISS_COUNT = 2;
+const MIN_SETTLED_RANK = 0.65;
+/** The distance from the frame's centre line within which a person is central. */
+const CENTRAL_HALF_WIDTH = 0.15;
+const OFF_CENTER_PENALTY = 3;
+const MISS_PENALTY = 0.25;
+
+function getBodyX(pose: Pose): number {
+  'worklet';
+  return computeMidpoint(pose.player.shoulders[0], pose.player.shoulders[1]).x;
+}
+
+function rankPose(pose: Pose, missCount: number): number {
+  'worklet';
+  const offCenter = Math.max(Math.abs(getBodyX(pose) - 0.5) - CENTRAL_HALF_WIDTH, 0);
+  return pose.confidence - OFF_CENTER_PENALTY * offCenter - MISS_PENALTY * missCount;
+}
+
+/** The book is at the player's right, so its holder is behind it or left of it. */
+function isBookHolder(pose: Pose, board: Board | null): boolean {
+  'worklet';
+  if (board === null) {
+    return false;
+  }
+  const boardRight = Math.max(...board.corners.map((corner) => corner.x));
+  return getBodyX(pose) < Math.min(boardRight, 0.5 - CENTRAL_HALF_WIDTH);
+}
+
+/** Whether the tracked person is surely the player, so that no seed needs trying. */
+export function isSettled({ pose, missCount }: TrackerState): boolean {
+  'worklet';
+  return pose !== null && rankPose(pose, missCount) >= MIN_SETTLED_RANK;
+}
+
+/** Returns the pose to follow on the next frame, or null to try a seed. */
+function getFollowedPose(state: TrackerState): Pose | null {
+  'worklet';
+  return isSettled(state) || state.frameIndex % 2 === 1 ? state.pose : null;
+}
 
 /** Returns the region in which to run the pose model on the next frame. */
 export function selectRegion(state: TrackerState): PoseRegion {
   'worklet';
-  return state.pose?.region ?? SEED_REGIONS[state.searchIndex % SEED_REGIONS.length]!;
+  return (
+    getFollowedPose(state)?.region ?? SEED_REGIONS[state.seedIndex % SEED_REGIONS.length]!
+  );
 }
 
-export function updateTracker(state: TrackerState, pose: Pose | null): TrackerState {
+/** Moves the region halfway, since the model's estimate of unseen hips is noisy. */
+function dampRegion(pose: Pose, previous: PoseRegion): Pose {
   'worklet';
-  return { pose, searchIndex: pose ? 0 : state.searchIndex + 1 };
+  const center = computeMidpoint(previous.center, pose.region.center);
+  return { ...pose, region: { center, size: (previous.size + pose.region.size) / 2 } };
+}
+
+/** Returns the next state, given what the pose model found in selectRegion(state). */
+export function updateTracker(
+  state: TrackerState,
+  foundPose: Pose | null,
+  board: Board | null
+): TrackerState {
+  'worklet';
+  const pose =
+    foundPose && !isBookHolder(foundPose, board)
+      ? dampRegion(foundPose, selectRegion(state))
+      : null;
+  const frameIndex = state.frameIndex + 1;
+
+  if (getFollowedPose(state) === null) {
+    const isLikelier =
+      pose !== null &&
+      (state.pose === null || rankPose(pose, 0) > rankPose(state.pose, state.missCount));
+    const searched = { ...state, frameIndex, seedIndex: state.seedIndex + 1 };
+    return isLikelier ? { ...searched, pose, missCount: 0 } : searched;
+  }
+  if (pose === null) {
+    const missCount = state.missCount + 1;
+    return {
+      ...state,
+      frameIndex,
+      missCount,
+      pose: missCount > MAX_MISS_COUNT ? null : state.pose,
+    };
+  }
+  const followed = { ...state, frameIndex, pose, missCount: 0 };
+  return isSettled(followed) ? { ...followed, seedIndex: 0 } : followed;
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../domain/clamp';
 import {
   computeMidpoint,
   FRAME_HEIGHT,
@@ -22,11 +23,16 @@ export interface PoseRegion {
 
 export interface Pose {
   player: Player;
+  /** The mean heatmap peak of the ears and shoulders, in 0..1. */
+  confidence: number;
   /** The region that fits this person, for the next frame. */
   region: PoseRegion;
 }
 
 export const POSE_INPUT_SIZE = 256;
+export const POSE_OUTPUT = { landmarks: 0, presence: 1, heatmap: 3 } as const;
+export const HEATMAP_SIZE = 64;
+export const LANDMARK_COUNT = 39;
 export const VALUES_PER_LANDMARK = 5;
 export const LANDMARK = {
   leftEar: 7,
@@ -38,8 +44,11 @@ export const LANDMARK = {
 } as const;
 
 const MIN_PRESENCE_SCORE = 0.5;
-/** The body's diameter plus the 25% margin with which the model was trained. */
-const REGION_SIZE_PER_BODY_RADIUS = 2.5;
+const MIN_CONFIDENCE = 0.45;
+const MIN_REFINEMENT_CONFIDENCE = 0.5;
+const WINDOW_RADIUS = 3;
+/** The model was trained at 2.5, but underestimates a body that it sees only the top of. */
+const REGION_SIZE_PER_BODY_RADIUS = 2.7;
 
 /** Returns the cropper's second input: left, top, width and height in frame fractions. */
 export function encodeRegion({ center, size }: PoseRegion): Float32Array {
@@ -48,36 +57,95 @@ export function encodeRegion({ center, size }: PoseRegion): Float32Array {
   return new Float32Array([center.x - width / 2, center.y - size / 2, width, size]);
 }
 
-/** Decodes the pose model's first two outputs; returns null when region is empty. */
-export function decodePose(
-  landmarks: Float32Array,
-  presence: Float32Array,
-  region: PoseRegion
-): Pose | null {
+/**
+ * Moves a regressed landmark to the centroid of its heatmap nearby, which is more exact.
+ * The heatmap's peak also tells a person from an object better than the presence score.
+ */
+function refineLandmark(
+  regressed: Point,
+  heatmap: Float32Array,
+  landmarkIndex: number
+): { point: Point; confidence: number } {
   'worklet';
-  if (presence[0]! < MIN_PRESENCE_SCORE) {
+  const [centerColumn, centerRow] = [regressed.x, regressed.y].map((fraction) =>
+    clamp(
+      Math.floor(fraction * HEATMAP_SIZE),
+      WINDOW_RADIUS,
+      HEATMAP_SIZE - 1 - WINDOW_RADIUS
+    )
+  ) as [number, number];
+  let confidence = 0;
+  let weightSum = 0;
+  let columnSum = 0;
+  let rowSum = 0;
+  for (let row = centerRow - WINDOW_RADIUS; row <= centerRow + WINDOW_RADIUS; row++) {
+    for (
+      let column = centerColumn - WINDOW_RADIUS;
+      column <= centerColumn + WINDOW_RADIUS;
+      column++
+    ) {
+      const logit =
+        heatmap[(row * HEATMAP_SIZE + column) * LANDMARK_COUNT + landmarkIndex]!;
+      const weight = 1 / (1 + Math.exp(-logit));
+      confidence = Math.max(confidence, weight);
+      weightSum += weight;
+      columnSum += weight * column;
+      rowSum += weight * row;
+    }
+  }
+  const centroid = {
+    x: columnSum / weightSum / HEATMAP_SIZE,
+    y: rowSum / weightSum / HEATMAP_SIZE,
+  };
+  return {
+    point: confidence >= MIN_REFINEMENT_CONFIDENCE ? centroid : regressed,
+    confidence,
+  };
+}
+
+/** Decodes the pose model's outputs for region; returns null when nobody is in it. */
+export function decodePose(outputs: ArrayBuffer[], region: PoseRegion): Pose | null {
+  'worklet';
+  if (new Float32Array(outputs[POSE_OUTPUT.presence]!)[0]! < MIN_PRESENCE_SCORE) {
     return null;
   }
+  const landmarks = new Float32Array(outputs[POSE_OUTPUT.landmarks]!);
+  const heatmap = new Float32Array(outputs[POSE_OUTPUT.heatmap]!);
   const bounds = encodeRegion(region);
-  const readLandmark = (index: number): Point => {
-    const offset = index * VALUES_PER_LANDMARK;
-    return {
-      x: bounds[0]! + (landmarks[offset]! / POSE_INPUT_SIZE) * bounds[2]!,
-      y: bounds[1]! + (landmarks[offset + 1]! / POSE_INPUT_SIZE) * bounds[3]!,
-    };
-  };
-  const left = readLandmark(LANDMARK.leftShoulder);
-  const right = readLandmark(LANDMARK.rightShoulder);
-  const center = readLandmark(LANDMARK.bodyCenter);
-  const bodyRadius = measureDistance(center, readLandmark(LANDMARK.bodyExtent));
+  const readLandmark = (index: number): Point => ({
+    x: landmarks[index * VALUES_PER_LANDMARK]! / POSE_INPUT_SIZE,
+    y: landmarks[index * VALUES_PER_LANDMARK + 1]! / POSE_INPUT_SIZE,
+  });
+  const mapToFrame = (point: Point): Point => ({
+    x: bounds[0]! + point.x * bounds[2]!,
+    y: bounds[1]! + point.y * bounds[3]!,
+  });
+
+  const refined = [
+    LANDMARK.leftEar,
+    LANDMARK.rightEar,
+    LANDMARK.leftShoulder,
+    LANDMARK.rightShoulder,
+  ].map((index) => refineLandmark(readLandmark(index), heatmap, index));
+  const confidence =
+    refined.reduce((sum, item) => sum + item.confidence, 0) / refined.length;
+  if (confidence < MIN_CONFIDENCE) {
+    return null;
+  }
+  const [leftEar, rightEar, left, right] = refined.map((item) =>
+    mapToFrame(item.point)
+  ) as [Point, Point, Point, Point];
+  const center = mapToFrame(readLandmark(LANDMARK.bodyCenter));
+  const bodyRadius = measureDistance(
+    center,
+    mapToFrame(readLandmark(LANDMARK.bodyExtent))
+  );
   return {
     player: {
-      head: computeMidpoint(
-        readLandmark(LANDMARK.leftEar),
-        readLandmark(LANDMARK.rightEar)
-      ),
+      head: computeMidpoint(leftEar, rightEar),
       shoulders: left.x < right.x ? [left, right] : [right, left],
     },
+    confidence,
     region: { center, size: bodyRadius * REGION_SIZE_PER_BODY_RADIUS },
   };
 }
