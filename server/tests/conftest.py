@@ -9,8 +9,8 @@ from typer.testing import CliRunner
 from dev.context import create_dev_settings
 from dev.databases import create_broker_queue, use_temporary_database
 from dev.directory_store import DirectoryMediaStore
-from spalla.admin import create_cli
 from spalla.app import create_app
+from spalla.commands import create_cli
 from spalla.context import AppContext
 from spalla.database import Base, create_database_engine
 from spalla.media.s3 import S3MediaStore

@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 
 from spalla.app import create_routed_app
-from spalla.unlock.service import reset_device
+from spalla.unlock.recovery import reset_device
 
 PUBLIC_PATHS = {"/health", "/unlock", "/sheet"}
 

@@ -8,7 +8,7 @@ import pytest
 from tests.processes import SERVER_DIRECTORY
 
 MEDIA_LIBRARIES = {"av", "cv2", "numpy", "reportlab", "scipy", "trimesh"}
-SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2"}
+SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2", "jwt"}
 
 
 @pytest.mark.parametrize(

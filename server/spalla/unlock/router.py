@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request
 
 from spalla.dependencies import Context, PlayerOrder
 from spalla.orders.schemas import IssuedCode, StaffOrder
-from spalla.unlock import service
+from spalla.unlock import recovery, service
 from spalla.unlock.schemas import UnlockRequest, UnlockResponse
 
 router = APIRouter(tags=["unlock"])
@@ -30,10 +30,10 @@ def release_device(context: Context, order: PlayerOrder) -> None:
 @staff_router.post("/orders/{order_id}/code")
 def reissue_code(context: Context, order_id: UUID) -> IssuedCode:
     """Email a new code. The old code and its token stop working."""
-    return service.reissue_code(context, order_id)
+    return recovery.reissue_code(context, order_id)
 
 
 @staff_router.delete("/orders/{order_id}/device")
 def reset_device(context: Context, order_id: UUID) -> StaffOrder:
     """Free the code for another device and revoke the token."""
-    return service.reset_device(context, order_id)
+    return recovery.reset_device(context, order_id)

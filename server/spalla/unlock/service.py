@@ -1,6 +1,4 @@
-"""Redeeming codes, and releasing or replacing what a redemption gave."""
-
-from uuid import UUID
+"""Redeeming a code on a device, and releasing it again."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -9,14 +7,12 @@ from spalla.clock import get_current_time
 from spalla.context import AppContext
 from spalla.errors import DomainError, ErrorCode
 from spalla.orders import schemas as order_schemas
-from spalla.orders.emails import send_new_code_email, send_order_email
 from spalla.orders.models import Order
-from spalla.orders.schemas import IssuedCode, StaffOrder
 from spalla.orders.service import lock_order, record_status_date
 from spalla.orders.status import OrderStatus
 from spalla.settings import Settings
 from spalla.unlock import lockout
-from spalla.unlock.credentials import compute_digest, replace_code, unbind_device, verify_code
+from spalla.unlock.credentials import compute_digest, unbind_device, verify_code
 from spalla.unlock.schemas import UnlockRequest, UnlockResponse
 from spalla.unlock.tokens import issue_token
 
@@ -57,24 +53,6 @@ def release_device(context: AppContext, authorised_order: Order) -> None:
         order = lock_order(session, authorised_order.id)
         if order.token_version == authorised_order.token_version:
             unbind_device(order)
-
-
-def reset_device(context: AppContext, order_id: UUID) -> StaffOrder:
-    with context.begin() as session:
-        order = lock_order(session, order_id)
-        unbind_device(order)
-    return StaffOrder.model_validate(order)
-
-
-def reissue_code(context: AppContext, order_id: UUID) -> IssuedCode:
-    with context.begin() as session:
-        order = lock_order(session, order_id)
-        code = replace_code(context.settings, order)
-    # A player who never unlocked the app may not have received the first email's instructions.
-    has_unlocked = OrderStatus.UNLOCKED in order.status_dates
-    send_email = send_new_code_email if has_unlocked else send_order_email
-    email_status = send_email(context, order, code)
-    return IssuedCode(order=StaffOrder.model_validate(order), code=code, email_status=email_status)
 
 
 def _identify_attempt(

@@ -10,7 +10,7 @@ from websockets.sync.client import connect
 from spalla.events import router
 from spalla.events.listener import APPLICATION_NAME
 from spalla.orders.notifications import notify_order_changed
-from spalla.unlock.service import reset_device
+from spalla.unlock.recovery import reset_device
 from spalla.unlock.tokens import issue_token
 from tests.processes import run_dev_api
 
