@@ -8,6 +8,7 @@ from spalla.error_handlers import add_error_handlers
 from spalla.events import router as events
 from spalla.meshes import router as meshes
 from spalla.orders import router as orders
+from spalla.orders.loader import OrderLoader
 from spalla.placement import router as placement
 from spalla.retention import router as retention
 from spalla.schemas import ErrorResponse
@@ -20,6 +21,7 @@ from spalla.uploads import router as uploads
 def create_app(context: AppContext) -> FastAPI:
     app = create_routed_app()
     app.state.context = context
+    app.state.order_loader = OrderLoader(context)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware)
@@ -32,6 +34,8 @@ def create_routed_app() -> FastAPI:
         title="Spalla API",
         version="1.0.0",
         openapi_url=None,
+        # Telemetry would expose request bodies, which hold unlock codes, to an exporter.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused."},
@@ -41,11 +45,10 @@ def create_routed_app() -> FastAPI:
     staff_router = APIRouter(
         prefix="/staff", tags=["staff"], dependencies=[Depends(get_staff_name)]
     )
-    app.include_router(health.router)
-    app.include_router(events.router)
-    app.include_router(sheet.router)
-    for feature in (unlock, orders, uploads, meshes, placement, retention):
+    # Routes are matched in order, so the busiest come first.
+    for feature in (orders, uploads, unlock, meshes, placement, retention):
         app.include_router(feature.router)
         staff_router.include_router(feature.staff_router)
-    app.include_router(staff_router)
+    for router in (events.router, sheet.router, health.router, staff_router):
+        app.include_router(router)
     return app

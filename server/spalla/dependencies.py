@@ -23,12 +23,17 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-def get_player_order(
+async def authorise_connection(connection: HTTPConnection, token: str, order_id: str) -> Order:
+    state = connection.app.state
+    return await authorise_player(state.context.settings, state.order_loader, token, order_id)
+
+
+async def get_player_order(
     order_id: str,
-    context: Context,
+    connection: HTTPConnection,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(_player_bearer)],
 ) -> Order:
-    return authorise_player(context, bearer.credentials if bearer else "", order_id)
+    return await authorise_connection(connection, bearer.credentials if bearer else "", order_id)
 
 
 def get_staff_name(

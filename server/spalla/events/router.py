@@ -10,16 +10,14 @@ from contextlib import asynccontextmanager, suppress
 from uuid import UUID
 
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import Field, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from spalla.context import AppContext
-from spalla.dependencies import Context
+from spalla.dependencies import authorise_connection
 from spalla.errors import DomainError
 from spalla.events.listener import OrderChangeListener
 from spalla.schemas import Schema
-from spalla.unlock.tokens import authorise_player
 
 CLOSE_CODE_UNAUTHORISED = 4401
 SUBSCRIBE_TIMEOUT_S = 10
@@ -41,18 +39,18 @@ router = APIRouter(lifespan=run_listener)
 
 
 @router.websocket("/orders/{order_id}/events")
-async def stream_order_events(websocket: WebSocket, context: Context, order_id: UUID) -> None:
+async def stream_order_events(websocket: WebSocket, order_id: UUID) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
-            await _serve_subscription(websocket, context, order_id)
+            await _serve_subscription(websocket, order_id)
         except (DomainError, ValidationError):
             await websocket.close(CLOSE_CODE_UNAUTHORISED)
         except (TimeoutError, SQLAlchemyError):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
-async def _serve_subscription(websocket: WebSocket, context: AppContext, order_id: UUID) -> None:
+async def _serve_subscription(websocket: WebSocket, order_id: UUID) -> None:
     listener: OrderChangeListener = websocket.state.listener
     async with asyncio.timeout(SUBSCRIBE_TIMEOUT_S):
         token = Subscription.model_validate_json(await _receive_text(websocket)).token
@@ -65,7 +63,7 @@ async def _serve_subscription(websocket: WebSocket, context: AppContext, order_i
             message_type = "subscribed"
             while True:
                 # A revocation is a change of the order too, so each message checks the token.
-                await run_in_threadpool(authorise_player, context, token, str(order_id))
+                await authorise_connection(websocket, token, str(order_id))
                 if disconnect.done():
                     return
                 await websocket.send_json({"type": message_type})

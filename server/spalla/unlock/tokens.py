@@ -6,8 +6,8 @@ from uuid import UUID
 import jwt
 
 from spalla.clock import get_current_time
-from spalla.context import AppContext
 from spalla.errors import DomainError, ErrorCode, create_unauthorised_error
+from spalla.orders.loader import OrderLoader
 from spalla.orders.models import Order
 from spalla.settings import Settings
 
@@ -25,19 +25,20 @@ def issue_token(settings: Settings, order: Order) -> str:
     return jwt.encode(claims, settings.token_signing_key.get_secret_value(), ALGORITHM)
 
 
-def authorise_player(context: AppContext, token: str, order_id: str) -> Order:
+async def authorise_player(
+    settings: Settings, loader: OrderLoader, token: str, order_id: str
+) -> Order:
     """Return the token's order. Any other `order_id` is reported as missing, existing or not."""
     try:
         claims = jwt.decode(
             token,
-            context.settings.token_signing_key.get_secret_value(),
+            settings.token_signing_key.get_secret_value(),
             [ALGORITHM],
             options={"require": ["sub", "ver", "exp"]},
         )
     except jwt.InvalidTokenError:
         raise create_unauthorised_error("The token is missing, invalid or expired.") from None
-    with context.begin() as session:
-        order = session.get(Order, UUID(claims["sub"]))
+    order = await loader.load_order(UUID(claims["sub"]))
     if order is None or order.token_version != claims["ver"]:
         raise create_unauthorised_error("The token is revoked.")
     if str(order.id) != order_id.lower():
