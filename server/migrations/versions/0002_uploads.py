@@ -37,6 +37,7 @@ def upgrade() -> None:
         sa.Column("pass_number", sa.Integer, nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("rejection_reason", sa.String(32)),
+        sa.Column("unfinished_attempt_count", sa.Integer, nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("discarded_at", sa.DateTime(timezone=True)),
         sa.Column("purged_at", sa.DateTime(timezone=True)),

@@ -90,6 +90,8 @@ class Upload(Base):
     pass_number: Mapped[int]
     status: Mapped[UploadStatus] = mapped_column(default=UploadStatus.RECEIVING)
     rejection_reason: Mapped[RejectionReason | None]
+    # Verification attempts that crashed or timed out, or are still running.
+    unfinished_attempt_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # A discarded upload is never served or written again. It is purged once its bytes are gone.
     discarded_at: Mapped[datetime | None]

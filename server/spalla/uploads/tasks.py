@@ -18,7 +18,7 @@ def run_purge(context: AppContext, order_id: str) -> None:
 
 
 TASKS = [
-    Task(VERIFY_TASK, run_verification),
+    Task(VERIFY_TASK, run_verification, time_limit=timedelta(minutes=10)),
     Task(PURGE_TASK, run_purge),
     Task("uploads.reconcile", reconcile_uploads, interval=timedelta(minutes=1)),
 ]

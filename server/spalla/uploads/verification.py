@@ -4,8 +4,11 @@ from contextlib import suppress
 from typing import TYPE_CHECKING
 from uuid import UUID
 
+from sqlalchemy import update
+
 from spalla.clock import get_current_time
 from spalla.context import AppContext
+from spalla.media.store import MediaStoreError
 from spalla.orders.service import lock_order
 from spalla.uploads import scans
 from spalla.uploads.cleanup import purge_discarded_uploads
@@ -16,6 +19,9 @@ from spalla.uploads.staging import VerificationRunningError
 
 if TYPE_CHECKING:
     from spalla.uploads.video import VerifiedVideo
+
+# A file that crashes the decoder would otherwise keep the phone waiting until it expires.
+MAX_UNFINISHED_ATTEMPT_COUNT = 5
 
 
 def verify_upload(context: AppContext, upload_id: UUID) -> None:
@@ -47,17 +53,31 @@ def _awaits_verification(upload: Upload) -> bool:
 def _store_video(context: AppContext, upload: Upload) -> "VerifiedVideo | RejectionReason":
     from spalla.uploads.video import verify_video
 
+    if upload.unfinished_attempt_count >= MAX_UNFINISHED_ATTEMPT_COUNT:
+        return RejectionReason.DAMAGED
     # Clears what a killed attempt left, and fails before the CPU work if the store is down.
     context.media_store.delete_prefix(upload.object_key)
     staged = get_staged_upload(context, upload.id)
+    _set_attempt_count(context, upload, upload.unfinished_attempt_count + 1)
     try:
         video = verify_video(staged.data_path, staged.stripped_path, upload.sha256)
         context.media_store.put_file(upload.object_key, staged.stripped_path)
     except VideoRejectedError as error:
         return error.reason
+    except (OSError, MediaStoreError):
+        # An outage says nothing about the file.
+        _set_attempt_count(context, upload, upload.unfinished_attempt_count)
+        raise
     finally:
         staged.stripped_path.unlink(missing_ok=True)
     return video
+
+
+def _set_attempt_count(context: AppContext, upload: Upload, count: int) -> None:
+    with context.begin() as session:
+        session.execute(
+            update(Upload).filter_by(id=upload.id).values(unfinished_attempt_count=count)
+        )
 
 
 def _record_result(

@@ -1,11 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
+from unittest.mock import patch
 from uuid import UUID
 
 import pytest
 
+from spalla.media.store import MediaStoreError
 from spalla.orders.fulfilment import start_processing
-from spalla.uploads.verification import verify_upload
+from spalla.uploads.verification import MAX_UNFINISHED_ATTEMPT_COUNT, verify_upload
 from tests.uploads.phone import create_pass, list_staged_ids, list_stored_ids, read_stored_video
 from tests.uploads.videos import create_video, hash_frames
 
@@ -69,6 +71,23 @@ def test_a_pass_corrupted_in_transit_can_be_sent_again(phone, run_jobs, store_sc
 
     assert phone.get_state(rejected_id)["rejectionReason"] == "checksum_mismatch"
     assert phone.get_order()["storedSessionId"] == "first"
+
+
+@pytest.mark.parametrize(
+    ("error_type", "expected"),
+    [(SystemExit, "rejected"), (OSError, "stored"), (MediaStoreError, "stored")],
+    ids=["crash", "disk-full", "store-outage"],
+)
+def test_only_repeated_crashes_reject_a_file(phone, run_jobs, context, error_type, expected):
+    upload_id = phone.send_pass(create_pass(1))
+    with patch("spalla.uploads.video.verify_video", side_effect=error_type):
+        for _ in range(MAX_UNFINISHED_ATTEMPT_COUNT):
+            with pytest.raises(error_type):
+                verify_upload(context, UUID(upload_id))
+
+    run_jobs()
+
+    assert phone.get_state(upload_id)["status"] == expected
 
 
 def test_the_stored_session_answers_a_repeat_after_processing_starts(phone, store_scan, context):
