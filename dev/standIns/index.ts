@@ -4,6 +4,7 @@ import type { Switches } from '../switches';
 import { createCameraStandIns } from './camera';
 import type { BlobStore } from './context';
 import { keychainSwitch, networkSwitch } from './coreSwitches';
+import { createVideoPlayer } from './createVideoPlayer';
 import { createFileStoreStandIn } from './fileStore';
 import { createPlacementStandIns } from './placement';
 import { createSheetStandIns } from './sheet';
@@ -83,6 +84,7 @@ export function createStandInServices(host: StandInHost): AppServices {
   const context = { core, blobs: host.blobs, switches: host.switches };
   return {
     ...core,
+    VideoPlayer: createVideoPlayer(host.blobs),
     ...createSheetStandIns(context),
     ...createCameraStandIns(context),
     ...createUploadStandIns(context),

@@ -1,13 +1,61 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/ui';
+import { BoardChecklist } from '../components/prepare/BoardChecklist';
+import { SheetCard } from '../components/prepare/SheetCard';
+import { Button, Checkbox, Screen } from '../components/ui';
+import { getNextStep } from '../domain/nextStep';
+import { useOrder, useOrderId, useScanSession } from '../hooks/useOrder';
 import type { ScreenProps } from '../navigation/routes';
+import { useServices } from '../services';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { boardPreparedChanged, selectIsBoardPrepared } from '../store/preparationSlice';
 
 export function PrintSheetScreen({
   navigation,
 }: ScreenProps<'PrintSheet'>): ReactElement {
+  const { playHaptic } = useServices();
+  const dispatch = useAppDispatch();
+  const orderId = useOrderId();
+  const { data: order } = useOrder();
+  const session = useScanSession();
+  const isBoardPrepared = useAppSelector((state) =>
+    selectIsBoardPrepared(state, orderId)
+  );
+  // A re-scan replaces an existing scan, so it starts from Order Home, which asks first.
+  const isScanNext =
+    order !== undefined &&
+    getNextStep({ order, session, isBoardPrepared: true }) === 'start_scan';
+
+  function setBoardPrepared(isPrepared: boolean): void {
+    playHaptic('selection');
+    dispatch(boardPreparedChanged({ orderId, isPrepared }));
+  }
+
   return (
-    <Screen title="PrintSheet" onBack={navigation.goBack}>
-      {null}
+    <Screen
+      title="Print your sheet"
+      stepLabel={isScanNext ? 'Step 1 of 4' : undefined}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Checkbox
+            label="I've prepared the board"
+            isChecked={isBoardPrepared}
+            onChange={setBoardPrepared}
+          />
+          {isScanNext ? (
+            <Button
+              label="Continue"
+              isDisabled={!isBoardPrepared}
+              onPress={() => navigation.navigate('ScanSubject')}
+            />
+          ) : (
+            <Button label="Done" onPress={navigation.goBack} />
+          )}
+        </>
+      }
+    >
+      <SheetCard />
+      <BoardChecklist />
     </Screen>
   );
 }

@@ -4,11 +4,13 @@ import type { CoreServices } from './core';
 import type { PlacementServices } from './placement';
 import type { SheetServices } from './sheet';
 import type { UploadServices } from './upload';
+import type { VideoPlayerServices } from './videoPlayer';
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export type AppServices = CoreServices &
   SheetServices &
   CameraServices &
+  VideoPlayerServices &
   UploadServices &
   PlacementServices;
 

@@ -1,3 +1,9 @@
-import type { SwitchDefinition } from '../../switches';
+import { defineSwitch } from '../../switches';
 
-export const SHEET_SWITCHES: SwitchDefinition[] = [];
+export const regionSwitch = defineSwitch('region', 'Region', ['GB', 'US']);
+export const printingSwitch = defineSwitch('printing', 'Print and share', [
+  'working',
+  'broken',
+]);
+
+export const SHEET_SWITCHES = [regionSwitch, printingSwitch];

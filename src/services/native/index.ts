@@ -16,6 +16,7 @@ import { createNetworkMonitor } from './networkMonitor';
 import { createPlacementServices } from './placement';
 import { createSheetServices } from './sheet';
 import { createUploadServices } from './upload';
+import { VideoPlayer } from './VideoPlayer';
 
 export function createNativeServices(): AppServices {
   const { sentryDsn, ...config } = readBuildSettings();
@@ -35,6 +36,7 @@ export function createNativeServices(): AppServices {
     keepAwake,
     openUrl: (url) => Linking.openURL(url),
     openSettings: () => Linking.openSettings(),
+    VideoPlayer,
     ...createSheetServices(),
     ...createCameraServices(),
     ...createUploadServices(),
