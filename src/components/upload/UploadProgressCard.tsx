@@ -1,5 +1,64 @@
 import type { ReactElement } from 'react';
+import { useUploadStatus } from '../../hooks/useUpload';
+import {
+  getOverallFraction,
+  isInProgress,
+  type UploadProgress,
+} from '../../upload/status';
+import { IconTile, ListCard, ListRow, ProgressBar } from '../ui';
+import { presentFailure } from './failurePresentation';
+import {
+  formatPercent,
+  getProgressCaption,
+  PHASE_PRESENTATIONS,
+} from './progressPresentation';
 
-export function UploadProgressCard(_props: { onPress(): void }): ReactElement | null {
-  return null;
+interface UploadProgressCardProps {
+  onPress(): void;
+}
+
+function ProgressRow({
+  progress,
+  onPress,
+}: UploadProgressCardProps & { progress: UploadProgress }): ReactElement {
+  const { icon, tone, title } = PHASE_PRESENTATIONS[progress.phase];
+  const fraction = getOverallFraction(progress);
+  return (
+    <ListRow
+      title={title}
+      subtitle={`${formatPercent(fraction)} · ${getProgressCaption(progress)}`}
+      leading={<IconTile icon={icon} tone={tone} />}
+      onPress={onPress}
+    >
+      <ProgressBar fraction={fraction} label="Your scan" />
+    </ListRow>
+  );
+}
+
+/** Order Home's summary of a running or stopped upload. */
+export function UploadProgressCard({
+  onPress,
+}: UploadProgressCardProps): ReactElement | null {
+  const status = useUploadStatus();
+  if (isInProgress(status)) {
+    return (
+      <ListCard>
+        <ProgressRow progress={status} onPress={onPress} />
+      </ListCard>
+    );
+  }
+  if (status.phase !== 'failed') {
+    return null;
+  }
+  const { icon, tone, title } = presentFailure(status.failure);
+  return (
+    <ListCard>
+      <ListRow
+        title="Your scan wasn’t sent"
+        subtitle={title}
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
 }

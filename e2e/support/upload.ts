@@ -1,0 +1,67 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { API_URL, ROOT_DIRECTORY } from './environment';
+
+/** The sample clips that the preview's camera records, by pass number. */
+export const SAMPLE_PATHS = {
+  1: `${ROOT_DIRECTORY}/dev/samples/arc.mp4`,
+  2: `${ROOT_DIRECTORY}/dev/samples/arc-back.mp4`,
+};
+
+export const VERIFICATION_TIMEOUT_MS = 90_000;
+
+async function sendPlayerRequest(method, path, { token = '', headers = {}, body }) {
+  const isBinary = Buffer.isBuffer(body);
+  const response = await fetch(`${API_URL}${path}`, {
+    method,
+    body: isBinary ? body : JSON.stringify(body),
+    headers: {
+      'Content-Type': isBinary ? 'application/octet-stream' : 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...headers,
+    },
+  });
+  const text = await response.text();
+  expect(response.ok, `${method} ${path}: ${text}`).toBe(true);
+  return text && JSON.parse(text);
+}
+
+/**
+ * Sends the sample scan from a second device, waits until it is stored, and releases that
+ * device, so that the phone can then redeem `code`. Resolves to the uploaded order.
+ */
+export async function storeScan({ order, code }) {
+  const orderPath = `/orders/${order.id}`;
+  const sessionId = randomUUID();
+  const { token } = await sendPlayerRequest('POST', '/unlock', {
+    body: { code, deviceId: randomUUID() },
+  });
+  for (const passNumber of [1, 2]) {
+    const video = await readFile(SAMPLE_PATHS[passNumber]);
+    const { remoteFileId } = await sendPlayerRequest('POST', `${orderPath}/uploads`, {
+      token,
+      body: {
+        sessionId,
+        passNumber,
+        bytesTotal: video.length,
+        sha256: createHash('sha256').update(video).digest('hex'),
+        durationS: 30,
+        boardCoveragePct: 100,
+        consent: { subject: 'self', confirmed: true, confirmedAt: new Date() },
+      },
+    });
+    await sendPlayerRequest('PUT', `${orderPath}/uploads/${remoteFileId}`, {
+      token,
+      headers: { 'Upload-Offset': '0' },
+      body: video,
+    });
+  }
+  const fetchOrder = () => sendPlayerRequest('GET', orderPath, { token });
+  await expect
+    .poll(fetchOrder, { timeout: VERIFICATION_TIMEOUT_MS })
+    .toMatchObject({ storedSessionId: sessionId });
+  const uploadedOrder = await fetchOrder();
+  await sendPlayerRequest('DELETE', `${orderPath}/device`, { token });
+  return uploadedOrder;
+}

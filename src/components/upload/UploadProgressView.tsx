@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { PASS_NUMBERS, type PassNumber } from '../../domain/scanSession';
+import { useUploadQueue } from '../../hooks/useUpload';
+import { spacing } from '../../theme';
+import { getOverallFraction, type UploadProgress } from '../../upload/status';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  ProgressRing,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../ui';
+import {
+  formatPercent,
+  getProgressCaption,
+  PHASE_PRESENTATIONS,
+  presentPass,
+} from './progressPresentation';
+import { UploadNotice } from './UploadNotice';
+
+function PassRow({
+  progress,
+  passNumber,
+}: {
+  progress: UploadProgress;
+  passNumber: PassNumber;
+}): ReactElement {
+  const { icon, tone, subtitle, fraction } = presentPass(progress, passNumber);
+  const title = `Pass ${passNumber}`;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone={tone} />}
+    >
+      {fraction !== undefined && <ProgressBar fraction={fraction} label={title} />}
+    </ListRow>
+  );
+}
+
+interface UploadProgressViewProps {
+  progress: UploadProgress;
+  onBack(): void;
+}
+
+export function UploadProgressView({
+  progress,
+  onBack,
+}: UploadProgressViewProps): ReactElement {
+  const queue = useUploadQueue();
+  const { title, tone } = PHASE_PRESENTATIONS[progress.phase];
+  const fraction = getOverallFraction(progress);
+  const caption = getProgressCaption(progress);
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      title="Sending your scan"
+      onBack={onBack}
+      footer={
+        progress.phase === 'retrying' ? (
+          <Button label="Try now" variant="secondary" onPress={() => queue.retry()} />
+        ) : (
+          <Button label="Back to your order" variant="secondary" onPress={onBack} />
+        )
+      }
+    >
+      <Card style={styles.ringCard}>
+        <ProgressRing
+          fraction={fraction}
+          label={`${title}, ${caption}`}
+          color={tone === 'accent' ? 'accentGraphic' : 'primary'}
+        >
+          <Text variant="figure">{formatPercent(fraction)}</Text>
+          <Text variant="overlayCaption" color="textSecondary">
+            {caption}
+          </Text>
+        </ProgressRing>
+      </Card>
+      <ListCard>
+        {PASS_NUMBERS.map((passNumber) => (
+          <PassRow key={passNumber} progress={progress} passNumber={passNumber} />
+        ))}
+      </ListCard>
+      <UploadNotice progress={progress} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  ringCard: { paddingVertical: spacing.lg },
+});

@@ -1,0 +1,137 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hammer from 'lucide-react-native/icons/hammer';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Timer from 'lucide-react-native/icons/timer';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { RejectionReason } from '../../api/uploads';
+import type { PassNumber } from '../../domain/scanSession';
+import type { Tone } from '../../theme';
+import type { UploadFailure } from '../../upload/failures';
+import type { IconGlyph } from '../ui';
+
+export type RecoveryAction =
+  'retry' | 'resend' | 'retake' | 'scan_again' | 'delete' | 'contact_support' | 'go_back';
+
+export interface FailurePresentation {
+  icon: IconGlyph;
+  tone: Tone;
+  title: string;
+  message: string;
+  /** The main action, then the alternative. */
+  actions: [RecoveryAction, RecoveryAction];
+}
+
+const RETAKE_ADVICE = 'If the book or the player has moved since, scan again instead.';
+
+function presentRejection(
+  passNumber: PassNumber,
+  reason: RejectionReason
+): FailurePresentation {
+  const presentDuration = (title: string, rule: string): FailurePresentation => ({
+    icon: Timer,
+    tone: 'danger',
+    title,
+    message: `${rule} Please retake it. ${RETAKE_ADVICE}`,
+    actions: ['retake', 'scan_again'],
+  });
+  const presentDamage = (cause: string): FailurePresentation => ({
+    icon: VideoOff,
+    tone: 'danger',
+    title: `We couldn’t use pass ${passNumber}`,
+    message: `${cause} Your recording is safe on this phone, so you can send it again.`,
+    actions: ['resend', 'retake'],
+  });
+  switch (reason) {
+    case 'too_short':
+      return presentDuration(
+        `Pass ${passNumber} is too short`,
+        'Each pass needs at least 20 seconds.'
+      );
+    case 'too_long':
+      return presentDuration(
+        `Pass ${passNumber} is too long`,
+        'Each pass can last up to 4 minutes.'
+      );
+    case 'checksum_mismatch':
+      return presentDamage('It was damaged on the way to us.');
+    case 'empty':
+      return presentDamage('It arrived empty.');
+    case 'no_video_track':
+      return presentDamage('It arrived without a picture.');
+    case 'damaged':
+    case 'not_video':
+      return presentDamage('The video that arrived won’t play.');
+  }
+}
+
+export function presentFailure(failure: UploadFailure): FailurePresentation {
+  switch (failure.kind) {
+    case 'rejected':
+      return presentRejection(failure.passNumber, failure.reason);
+    case 'compression_failed':
+      return {
+        icon: VideoOff,
+        tone: 'danger',
+        title: `We couldn’t prepare pass ${failure.passNumber}`,
+        message:
+          'Your recordings are safe on this phone. Try again, and keep the app open.',
+        actions: ['retry', 'retake'],
+      };
+    case 'no_space':
+      return {
+        icon: HardDrive,
+        tone: 'accent',
+        title: 'Your phone is out of space',
+        message:
+          'Your recordings are safe, but we need room to prepare them. Free up about 500 MB, then come back.',
+        actions: ['retry', 'go_back'],
+      };
+    case 'file_missing':
+      return {
+        icon: FileX,
+        tone: 'danger',
+        title: `We can’t find pass ${failure.passNumber}`,
+        message: `It’s no longer on this phone, so please retake it. ${RETAKE_ADVICE}`,
+        actions: ['retake', 'scan_again'],
+      };
+    case 'processing_started':
+      return {
+        icon: Hammer,
+        tone: 'accent',
+        title: 'We’ve already started',
+        message:
+          'We’re building your rest from your earlier scan, so this one wasn’t sent. If the earlier one was wrong, let us know.',
+        actions: ['contact_support', 'delete'],
+      };
+    case 'order_cancelled':
+      return {
+        icon: Ban,
+        tone: 'neutral',
+        title: 'This order was cancelled',
+        message:
+          'We can’t accept a scan for it. Your recordings stay on this phone until you delete them.',
+        actions: ['contact_support', 'delete'],
+      };
+    case 'session_gone':
+      return {
+        icon: CloudOff,
+        tone: 'accent',
+        title: 'This scan can’t be sent',
+        message:
+          'It was deleted at your request, or replaced by another scan. Your recordings stay on this phone until you delete them.',
+        actions: ['scan_again', 'delete'],
+      };
+    case 'unexpected':
+      return {
+        icon: CircleAlert,
+        tone: 'danger',
+        title: 'We couldn’t send your scan',
+        message:
+          'Your recordings are safe on this phone. Try again, and let us know if it keeps happening.',
+        actions: ['retry', 'contact_support'],
+      };
+  }
+}
