@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#101614</color>
+</resources>
