@@ -1,7 +1,9 @@
 const UNTRANSPILED_PACKAGES = [
+  '@litertjs',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@sentry',
   'expo',
   'immer',
   'lucide-react-native',
