@@ -5,7 +5,7 @@ import { ROOT_DIRECTORY } from './environment';
 const PREVIEW_PORT = 3100;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
-function findChromium(): string {
+export function findChromium(): string {
   return (
     process.env.CHROMIUM_PATH ??
     execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()

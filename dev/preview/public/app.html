@@ -9,6 +9,7 @@
     <script defer src="/app.js"></script>
     <style>
       :root {
+        text-rendering: geometricPrecision;
         color-scheme: light dark;
         scrollbar-width: none;
       }
@@ -29,7 +30,7 @@
         font-family: 'Inter Variable', sans-serif !important;
       }
       [dir='auto']:not([style*='letter-spacing']) {
-        letter-spacing: -0.018em;
+        letter-spacing: -0.014em;
       }
       #status-bar {
         position: fixed;

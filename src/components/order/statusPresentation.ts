@@ -30,7 +30,7 @@ export const STATUS_PRESENTATIONS: Record<OrderStatus, StatusPresentation> = {
     icon: LockOpen,
     tone: 'primary',
     headline: 'Let’s measure your shoulder',
-    detail: 'You’ll need a printer, a hardcover book and a helper.',
+    detail: 'You need a printer, a book and a helper.',
   },
   scanned: {
     label: 'Scanned',

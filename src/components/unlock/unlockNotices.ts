@@ -92,7 +92,7 @@ export function getFailureNotice(failure: UnlockFailure): NoticeProps {
         icon: Smartphone,
         tone: 'danger',
         title: 'Already used on another device',
-        message: `Remove the order from that device under Your data, or contact support and we’ll move it for you. ${describeAttempts(failure.attemptsRemaining)}`,
+        message: `Remove the order from that device under Your data, or contact support and we’ll move it for you.\n${describeAttempts(failure.attemptsRemaining)}`,
       };
     case 'offline':
       return OFFLINE_NOTICE;
