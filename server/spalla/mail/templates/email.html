@@ -17,7 +17,7 @@
       {% if content.code %}
       <div style="margin:0 0 24px;padding:20px 8px;background:#E0EFEC;border-radius:12px;text-align:center;color:#14564F;">
         <div style="font-size:14px;">Your unlock code</div>
-        <div style="font-family:Menlo,Consolas,monospace;font-size:24px;line-height:36px;font-weight:700;letter-spacing:1px;white-space:nowrap;">{{ content.code }}</div>
+        <div style="font-family:Menlo,Consolas,monospace;font-size:22px;line-height:36px;font-weight:700;letter-spacing:1px;white-space:nowrap;">{{ content.code }}</div>
       </div>
       {% endif %}
       {% if content.quotation %}
