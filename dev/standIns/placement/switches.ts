@@ -1,3 +1,8 @@
-import type { SwitchDefinition } from '../../switches';
+import { defineSwitch, type SwitchDefinition } from '../../switches';
 
-export const PLACEMENT_SWITCHES: SwitchDefinition[] = [];
+export const graphicsSwitch = defineSwitch('graphics', '3D graphics', [
+  'working',
+  'broken',
+]);
+
+export const PLACEMENT_SWITCHES: SwitchDefinition[] = [graphicsSwitch];

@@ -1,0 +1,70 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactElement } from 'react';
+import { getErrorCode, isOfflineError, isTemporaryError } from '../../api/errors';
+import type { RestPose } from '../../domain/placement/pose';
+import { useConfirmPlacement } from '../../hooks/useConfirmPlacement';
+import { ConfirmDialog, Notice } from '../ui';
+import { PlacementSummary } from './PlacementSummary';
+
+function describeFailure(error: unknown): string {
+  if (isOfflineError(error)) {
+    return 'You’re offline. Your choice is saved on this phone, so connect and try again.';
+  }
+  if (isTemporaryError(error)) {
+    return 'We didn’t hear back. Your choice is saved on this phone, and it’s safe to try again.';
+  }
+  switch (getErrorCode(error)) {
+    case 'placement_locked':
+      return 'A placement is already locked for this order, but we couldn’t load it. Please try again.';
+    case 'anchor_off_mesh':
+      return 'The rest isn’t quite on your shoulder. Move it a little, then confirm again.';
+    default:
+      return 'Your order has changed since you opened this page. Go back and open it again.';
+  }
+}
+
+interface ConfirmPlacementDialogProps {
+  isVisible: boolean;
+  meshId: string;
+  pose: RestPose;
+  onClose(): void;
+}
+
+export function ConfirmPlacementDialog({
+  isVisible,
+  meshId,
+  pose,
+  onClose,
+}: ConfirmPlacementDialogProps): ReactElement {
+  const { mutate, reset, isPending, error } = useConfirmPlacement();
+
+  function close(): void {
+    reset();
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible={isVisible}
+      title="Lock this placement?"
+      message="We’ll build your rest to sit exactly here. It locks now, and cannot be changed after printing starts."
+      confirmLabel={error ? 'Try again' : 'Confirm and lock'}
+      cancelLabel="Keep adjusting"
+      isBusy={isPending}
+      onConfirm={() => mutate({ meshId, ...pose })}
+      onCancel={close}
+    >
+      {error ? (
+        <Notice
+          isAlert
+          icon={CloudAlert}
+          tone="danger"
+          title="We couldn’t confirm it"
+          message={describeFailure(error)}
+        />
+      ) : (
+        <PlacementSummary pose={pose} />
+      )}
+    </ConfirmDialog>
+  );
+}

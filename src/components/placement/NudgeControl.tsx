@@ -1,0 +1,59 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { Anchor } from '../../domain/placement/pose';
+import { useServices } from '../../services';
+import { spacing } from '../../theme';
+import { IconButton } from '../ui';
+import { ControlHeader } from './ControlHeader';
+import { describeAnchor } from './describeAnchor';
+import type { ShoulderScene } from './scene/ShoulderScene';
+
+const STEP_MM = 3;
+const DIRECTIONS = [
+  { icon: ArrowLeft, label: 'Move towards your breastbone', x: -1, y: 0 },
+  { icon: ArrowUp, label: 'Move up', x: 0, y: 1 },
+  { icon: ArrowDown, label: 'Move down', x: 0, y: -1 },
+  { icon: ArrowRight, label: 'Move towards your arm', x: 1, y: 0 },
+];
+
+interface NudgeControlProps {
+  scene: ShoulderScene;
+  onMove(anchor: Anchor): void;
+}
+
+/** The button equivalent of dragging the rest. */
+export function NudgeControl({ scene, onMove }: NudgeControlProps): ReactElement {
+  const { playHaptic } = useServices();
+
+  function nudge(x: number, y: number): void {
+    const { anchor, isAtLimit } = scene.findNudge(x * STEP_MM, y * STEP_MM);
+    onMove(anchor);
+    playHaptic(isAtLimit ? 'impact' : 'selection');
+    AccessibilityInfo.announceForAccessibility(
+      isAtLimit ? 'That’s as far as it goes' : describeAnchor(anchor, scene.suggestedPose)
+    );
+  }
+
+  return (
+    <View style={styles.control}>
+      <ControlHeader
+        title="Move"
+        help={`Drag the rest, or step it ${STEP_MM} mm at a time`}
+      />
+      <View style={styles.row}>
+        {DIRECTIONS.map(({ icon, label, x, y }) => (
+          <IconButton key={label} icon={icon} label={label} onPress={() => nudge(x, y)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,109 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Move from 'lucide-react-native/icons/move';
+import Pointer from 'lucide-react-native/icons/pointer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { isSameAnchor, type Placement } from '../../domain/placement/pose';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlacementDraft } from '../../hooks/usePlacementDraft';
+import { Button, Card, Notice, Screen, Text } from '../ui';
+import { AngleControl } from './AngleControl';
+import { ConfirmPlacementDialog } from './ConfirmPlacementDialog';
+import { describeAnchor } from './describeAnchor';
+import { NudgeControl } from './NudgeControl';
+import type { ShoulderScene } from './scene/ShoulderScene';
+import { SceneChip } from './SceneChip';
+import { SceneViewer } from './SceneViewer';
+
+interface PlacementEditorProps {
+  meshId: string;
+  scene: ShoulderScene;
+  reopenedPlacement: Placement | null;
+  onBack(): void;
+}
+
+export function PlacementEditor({
+  meshId,
+  scene,
+  reopenedPlacement,
+  onBack,
+}: PlacementEditorProps): ReactElement {
+  const draft = usePlacementDraft(meshId, reopenedPlacement, scene.suggestedPose);
+  const isOnline = useIsOnline();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { pose } = draft;
+
+  function openDialog(): void {
+    // With a stored draft, a mesh that is republished meanwhile is reported as a reset.
+    draft.setPose(pose);
+    setIsDialogVisible(true);
+  }
+
+  return (
+    <Screen
+      title="Place your rest"
+      onBack={onBack}
+      footer={
+        <>
+          {!isOnline && (
+            <Text role="alert" variant="overlayCaption" color="accent" align="center">
+              You’re offline. Your changes are saved; connect to confirm.
+            </Text>
+          )}
+          <Button label="Confirm placement" isDisabled={!isOnline} onPress={openDialog} />
+        </>
+      }
+    >
+      {draft.wasReset && (
+        <Notice
+          isAlert
+          icon={RefreshCw}
+          tone="accent"
+          title="We’ve updated your 3D shape"
+          message="The rest has started again from our suggestion. Please place it once more."
+        />
+      )}
+      {reopenedPlacement && (
+        <Notice
+          icon={LockOpen}
+          title="Unlocked for you"
+          message="Adjust your earlier placement, then confirm it again."
+        />
+      )}
+      <SceneViewer scene={scene} pose={pose} draft={draft}>
+        {isSameAnchor(pose, scene.suggestedPose) ? (
+          <SceneChip icon={Pointer} label="Suggested position · drag to move" />
+        ) : (
+          <SceneChip icon={Move} label={describeAnchor(pose, scene.suggestedPose)} />
+        )}
+      </SceneViewer>
+      <Card style={styles.controls}>
+        <AngleControl
+          name="rotationDeg"
+          angleDeg={pose.rotationDeg}
+          onChange={draft.setAngle}
+        />
+        <AngleControl name="tiltDeg" angleDeg={pose.tiltDeg} onChange={draft.setAngle} />
+      </Card>
+      <Card style={styles.controls}>
+        <NudgeControl scene={scene} onMove={draft.setAnchor} />
+      </Card>
+      <Notice
+        icon={Rotate3d}
+        message="Drag beside the rest to look around, and pinch to zoom. Twist with two fingers to rotate it. The round arrow puts everything back."
+      />
+      <ConfirmPlacementDialog
+        isVisible={isDialogVisible}
+        meshId={meshId}
+        pose={pose}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 10, paddingVertical: 14 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { brandColors, spacing } from '../../theme';
+import { Button, Icon, Text, useAnnouncement } from '../ui';
+import { SceneFrame } from './SceneFrame';
+import { SHAPE_MESSAGES, type ShapeProblem } from './shapeMessages';
+
+const LOADING_LABEL = 'Loading your 3D shape';
+
+export function LoadingShape(): ReactElement {
+  useAnnouncement(LOADING_LABEL);
+  return (
+    <SceneFrame>
+      <View style={styles.content}>
+        <ActivityIndicator
+          aria-label={LOADING_LABEL}
+          size="large"
+          color={brandColors.text}
+        />
+        <Text aria-hidden variant="overlayLabel" align="center">
+          {LOADING_LABEL}
+        </Text>
+      </View>
+    </SceneFrame>
+  );
+}
+
+interface MissingShapeProps {
+  problem: ShapeProblem;
+  onRetry(): void;
+}
+
+/** Takes the scene's place beside a confirmed placement, which is shown without it. */
+export function MissingShape({ problem, onRetry }: MissingShapeProps): ReactElement {
+  const { icon, title, message, retryLabel } = SHAPE_MESSAGES[problem];
+  return (
+    <SceneFrame>
+      <View style={styles.content}>
+        <Icon glyph={icon} size={40} strokeWidth={1.8} />
+        <Text variant="overlayHeading" align="center">
+          {title}
+        </Text>
+        <Text variant="overlayCaption" align="center">
+          {message}
+        </Text>
+        {retryLabel && (
+          <Button label={retryLabel} variant="secondary" onPress={onRetry} />
+        )}
+      </View>
+    </SceneFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    padding: spacing.lg,
+  },
+});

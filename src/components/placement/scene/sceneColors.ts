@@ -1,0 +1,11 @@
+/** The 3D scene's colours; identical in both colour schemes. */
+export const sceneColors = {
+  backdropCenter: '#2A7A70',
+  backdropEdge: '#0C332F',
+  body: '#EFE2D1',
+  rimLight: '#BFF0E6',
+  region: '#1F8F80',
+  restTop: '#FFAB4A',
+  restWall: '#C0620F',
+  restMark: '#FFF6E8',
+};

@@ -1,0 +1,50 @@
+import type { components } from '../../api/schema';
+import { clamp } from '../clamp';
+
+export type Placement = components['schemas']['Placement'];
+
+/** Where the rest sits, in mesh space. docs/meshes.md defines each field. */
+export type RestPose = Omit<Placement, 'meshId' | 'confirmedAt'>;
+export type Anchor = Pick<RestPose, 'anchorX' | 'anchorY' | 'anchorZ'>;
+export type AngleName = 'rotationDeg' | 'tiltDeg';
+
+export const ANGLE_RANGES: Record<AngleName, { minimum: number; maximum: number }> = {
+  rotationDeg: { minimum: -30, maximum: 30 },
+  tiltDeg: { minimum: 0, maximum: 20 },
+};
+
+/** Rounds to whole degrees within the angle's range. */
+export function clampAngle(name: AngleName, angleDeg: number): number {
+  const { minimum, maximum } = ANGLE_RANGES[name];
+  // Adding 0 turns -0 into 0.
+  return clamp(Math.round(angleDeg), minimum, maximum) + 0;
+}
+
+export function isAngleAtLimit(name: AngleName, angleDeg: number): boolean {
+  const { minimum, maximum } = ANGLE_RANGES[name];
+  return angleDeg === minimum || angleDeg === maximum;
+}
+
+export function extractPose(source: RestPose): RestPose {
+  const { anchorX, anchorY, anchorZ, rotationDeg, tiltDeg } = source;
+  return { anchorX, anchorY, anchorZ, rotationDeg, tiltDeg };
+}
+
+const SAME_ANCHOR_TOLERANCE_MM = 0.05;
+
+export function isSameAnchor(first: Anchor, second: Anchor): boolean {
+  const distanceMm = Math.hypot(
+    first.anchorX - second.anchorX,
+    first.anchorY - second.anchorY,
+    first.anchorZ - second.anchorZ
+  );
+  return distanceMm < SAME_ANCHOR_TOLERANCE_MM;
+}
+
+export function isSamePose(first: RestPose, second: RestPose): boolean {
+  return (
+    isSameAnchor(first, second) &&
+    first.rotationDeg === second.rotationDeg &&
+    first.tiltDeg === second.tiltDeg
+  );
+}

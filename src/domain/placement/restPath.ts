@@ -1,0 +1,86 @@
+import { Ray, Vector3 } from 'three';
+import type { RestFrame } from './restFrame';
+import type { RestSize } from './restSize';
+import type { Surface } from './surface';
+
+const STEPS_PER_HALF = 5;
+export const PATH_POINT_COUNT = 2 * STEPS_PER_HALF + 1;
+
+/** Two lines along the rest, from its chest end to its shoulder end, in the plane of U and N. */
+export interface RestPath {
+  /** Follows the skin in equal steps. */
+  skinPoints: Vector3[];
+  /** A smoothed line, raised so that the skin stays below it across the rest's width. */
+  clearancePoints: Vector3[];
+}
+
+/** Returns the skin's height above `point` along `up`; null when none is within `reachMm`. */
+function measureSkinHeight(
+  surface: Surface,
+  point: Vector3,
+  up: Vector3,
+  reachMm: number
+): number | null {
+  const ray = new Ray(point.clone().addScaledVector(up, reachMm), up.clone().negate());
+  return (
+    surface
+      .castRay(ray, 2 * reachMm)
+      ?.sub(point)
+      .dot(up) ?? null
+  );
+}
+
+/** Walks over the skin from the anchor towards one end, and straight on over a hole. */
+function traceHalf(
+  surface: Surface,
+  frame: RestFrame,
+  stepMm: number,
+  direction: 1 | -1
+): Vector3[] {
+  const heading = frame.lengthAxis.clone().multiplyScalar(direction);
+  const up = new Vector3();
+  const points: Vector3[] = [];
+  let point = frame.anchor;
+  while (points.length < STEPS_PER_HALF) {
+    up.crossVectors(heading, frame.widthAxis).multiplyScalar(direction);
+    const ahead = point.clone().addScaledVector(heading, stepMm);
+    const heightMm = measureSkinHeight(surface, ahead, up, 2 * stepMm) ?? 0;
+    heading.addScaledVector(up, heightMm / stepMm).normalize();
+    point = point.clone().addScaledVector(heading, stepMm);
+    points.push(point);
+  }
+  return points;
+}
+
+function smoothPoints(points: Vector3[]): Vector3[] {
+  return points.map((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    return previous && next ? previous.clone().lerp(next, 0.5).lerp(point, 0.5) : point;
+  });
+}
+
+export function traceRestPath(
+  surface: Surface,
+  frame: RestFrame,
+  { lengthMm, widthMm }: RestSize
+): RestPath {
+  const stepMm = lengthMm / (PATH_POINT_COUNT - 1);
+  const skinPoints = [
+    ...traceHalf(surface, frame, stepMm, -1).reverse(),
+    frame.anchor,
+    ...traceHalf(surface, frame, stepMm, 1),
+  ];
+
+  const raisedPoints = skinPoints.map((point, index) => {
+    const previous = skinPoints[index - 1] ?? point;
+    const next = skinPoints[index + 1] ?? point;
+    const up = next.clone().sub(previous).cross(frame.widthAxis).normalize();
+    const edgeHeightsMm = [-widthMm / 2, widthMm / 2].map((offsetMm) => {
+      const edge = point.clone().addScaledVector(frame.widthAxis, offsetMm);
+      return measureSkinHeight(surface, edge, up, widthMm) ?? 0;
+    });
+    return point.clone().addScaledVector(up, Math.max(0, ...edgeHeightsMm));
+  });
+  return { skinPoints, clearancePoints: smoothPoints(smoothPoints(raisedPoints)) };
+}

@@ -1,0 +1,39 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { getOrderScopeKey } from '../api/orderQuery';
+import {
+  confirmPlacement,
+  createPlacementQuery,
+  type PlacementRequest,
+} from '../api/placement';
+import { showToast } from '../components/ui';
+import { isSamePose, type Placement } from '../domain/placement/pose';
+import { draftConfirmed } from '../store/placementDraftsSlice';
+import { useOrderId } from './useOrder';
+import { useRuntime } from './useRuntime';
+
+export function useConfirmPlacement(): UseMutationResult<
+  Placement,
+  Error,
+  PlacementRequest
+> {
+  const { api, queryClient, store, services } = useRuntime();
+  const orderId = useOrderId();
+
+  return useMutation({
+    mutationFn: (request) => confirmPlacement(api, orderId, request),
+    onSuccess(placement, request) {
+      queryClient.setQueryData(createPlacementQuery(api, orderId).queryKey, placement);
+      store.dispatch(draftConfirmed({ orderId }));
+      if (isSamePose(placement, request)) {
+        services.playHaptic('success');
+      } else {
+        services.playHaptic('warning');
+        showToast('A placement was already confirmed. This is the one we’ll use.');
+      }
+    },
+    onError: () => services.playHaptic('error'),
+    // A refusal means that the order or its mesh has changed; the screen then follows.
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: getOrderScopeKey(orderId) }),
+  });
+}
