@@ -19,7 +19,13 @@ const DEVICE_LIBRARIES = [
 ];
 
 const UI_LAYERS = ['./src/screens', './src/components', './src/hooks'];
-const LOGIC_LAYERS = ['./src/store', './src/api', './src/upload', './src/detection'];
+const LOGIC_LAYERS = [
+  './src/store',
+  './src/api',
+  './src/upload',
+  './src/detection',
+  './src/capture',
+];
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
 module.exports = {

@@ -21,6 +21,11 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   transform: {
+    // Jest cannot run import(), which the Metro preset leaves as it is.
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
     '\\.mjs$': 'babel-jest',
     '\\.(glb|tflite|wasm)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

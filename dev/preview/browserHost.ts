@@ -1,7 +1,7 @@
 import { del, get, keys, set } from 'idb-keyval';
 import { openWebSocket } from '../../src/services/openWebSocket';
 import { createFakeApi, FAKE_API_URL } from '../fakeApi';
-import type { StandInHost } from '../standIns';
+import type { StandInHost } from '../standIns/core';
 import { createBrowserSwitches } from './browserSwitches';
 
 /** Set by the webpack configuration: the dev server's address, or "fake". */

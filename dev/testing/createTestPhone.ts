@@ -1,26 +1,7 @@
 import { createFakeApi, FAKE_API_URL } from '../fakeApi';
 import { createStandInServices } from '../standIns';
 import { Switches } from '../switches';
-
-function createMemoryStorage() {
-  const items = new Map();
-  return {
-    items,
-    getItem: (key) => items.get(key) ?? null,
-    setItem: (key, value) => void items.set(key, value),
-    removeItem: (key) => void items.delete(key),
-  };
-}
-
-function createMemoryBlobStore() {
-  const blobs = new Map();
-  return {
-    get: async (path) => blobs.get(path),
-    set: async (path, blob) => void blobs.set(path, blob),
-    remove: async (path) => void blobs.delete(path),
-    listPaths: async () => [...blobs.keys()],
-  };
-}
+import { createMemoryBlobStore, createMemoryStorage } from './memoryStores';
 
 /** The preview's stand-ins over in-memory storage and the fake API. */
 export function createTestPhone(serviceOverrides = {}) {
