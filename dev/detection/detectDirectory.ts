@@ -1,7 +1,7 @@
 /** `npm run -s bench:detect -- DIRECTORY`: prints one JSON line per image. */
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { detectImage } from './detectImage';
+import { detectBoard, detectPlayer } from './detectImage';
 import { loadNodeModels } from './nodeModels';
 
 const IMAGE_NAME_PATTERN = /^[^.].*\.(jpe?g|png|webp|tiff?|gif|avif)$/i;
@@ -27,8 +27,14 @@ async function detectDirectory(directory: string): Promise<void> {
   for (const name of names) {
     const filePath = path.join(directory, name);
     try {
-      const detection = await detectImage(path.join(absoluteDirectory, name), runners);
-      console.log(JSON.stringify({ filePath, ...detection }));
+      const absolutePath = path.join(absoluteDirectory, name);
+      const boardCorners = await detectBoard(absolutePath, runners);
+      const player = await detectPlayer(absolutePath, runners);
+      const [headCenter, shoulderPoints] = [
+        player?.head ?? null,
+        player?.shoulders ?? null,
+      ];
+      console.log(JSON.stringify({ filePath, boardCorners, headCenter, shoulderPoints }));
     } catch (error) {
       reportError(`${filePath}: ${(error as Error).message}`);
     }

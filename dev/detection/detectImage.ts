@@ -1,40 +1,65 @@
+/** Runs the shipped models on a photo. Results are in pixels of the photo as displayed. */
 import sharp from 'sharp';
-import { INITIAL_TRACKER_STATE, type Player, type Point } from '../../src/detection';
+import { INITIAL_TRACKER_STATE, type Point } from '../../src/detection';
 import { decodeBoard } from '../../src/detection/board';
 import { isSettled, SEED_REGIONS } from '../../src/detection/playerTracker';
 import { analyzeFrameAsync, type AsyncModelRunners } from './liteRtModels';
-import { mapToImage, resizeFrame, type RgbImage } from './resizeFrame';
+import { mapToImage, resizeFrame } from './resizeFrame';
 
 export type PixelPoint = [x: number, y: number];
 
-export interface ImageDetection {
-  boardCorners: PixelPoint[] | null;
-  headCenter: PixelPoint | null;
-  shoulderPoints: PixelPoint[] | null;
+interface Photo {
+  frame: ArrayBuffer;
+  mapToPixels: (point: Point) => PixelPoint;
 }
 
 /** The camera delivers no more than this, and the resizer aliases on larger images. */
 const MAX_SHORT_SIDE = 1080;
 /** The tracker sees a photo as a video held still for at most this many frames. */
-const MAX_FRAME_COUNT = 16;
-const SETTLED_FRAME_COUNT = 3;
+const MAX_FRAME_COUNT = 20;
+const SETTLED_FRAME_COUNT = 4;
 
-async function readImage(source: string | Buffer, angle: number): Promise<RgbImage> {
+async function readPhoto(
+  source: string | Buffer,
+  orientation: 'upright' | 'portrait'
+): Promise<Photo> {
+  const { width, height } = (await sharp(source).metadata()).autoOrient;
+  const isTurned = orientation === 'portrait' && width > height;
   const { data, info } = await sharp(source)
     .autoOrient()
-    .rotate(angle)
+    .rotate(isTurned ? 90 : 0)
     .resize(MAX_SHORT_SIDE, MAX_SHORT_SIDE, { fit: 'outside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw({ depth: 'uchar' })
     .toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
+  const image = { pixels: data, width: info.width, height: info.height };
+  return {
+    frame: resizeFrame(image),
+    mapToPixels: (point) => {
+      const pixel = mapToImage(point, image);
+      const [u, v] = [pixel.x / image.width, pixel.y / image.height];
+      const [x, y] = isTurned ? [v, 1 - u] : [u, v];
+      return [Math.round(x * width * 10) / 10, Math.round(y * height * 10) / 10];
+    },
+  };
 }
 
-async function findPlayer(
-  frame: ArrayBuffer,
+/** The board has no up, so a landscape photo is turned to fill the portrait frame. */
+export async function detectBoard(
+  source: string | Buffer,
   runners: AsyncModelRunners
-): Promise<Player | null> {
+): Promise<PixelPoint[] | null> {
+  const { frame, mapToPixels } = await readPhoto(source, 'portrait');
+  const [output] = await runners.board([frame]);
+  return decodeBoard(new Float32Array(output!))?.corners.map(mapToPixels) ?? null;
+}
+
+export async function detectPlayer(
+  source: string | Buffer,
+  runners: AsyncModelRunners
+): Promise<{ head: PixelPoint; shoulders: PixelPoint[] } | null> {
+  const { frame, mapToPixels } = await readPhoto(source, 'upright');
   const boardOutputs = await runners.board([frame]);
   const stillRunners = { ...runners, board: async () => boardOutputs };
   let state = INITIAL_TRACKER_STATE;
@@ -43,39 +68,11 @@ async function findPlayer(
     ({ state } = await analyzeFrameAsync(frame, stillRunners, state));
     settledFrameCount = isSettled(state) ? settledFrameCount + 1 : 0;
     if (state.pose === null && state.seedIndex >= SEED_REGIONS.length) {
-      break;
+      return null;
     }
   }
-  return state.pose?.player ?? null;
-}
-
-/** Runs the shipped models on a photo. Results are in pixels of the photo as displayed. */
-export async function detectImage(
-  source: string | Buffer,
-  runners: AsyncModelRunners
-): Promise<ImageDetection> {
-  const { width, height } = (await sharp(source).metadata()).autoOrient;
-  const upright = await readImage(source, 0);
-  const uprightFrame = resizeFrame(upright);
-  const player = await findPlayer(uprightFrame, runners);
-
-  // The board has no up, so a landscape photo is turned to fill the portrait frame.
-  const isLandscape = width > height;
-  const portrait = isLandscape ? await readImage(source, 90) : upright;
-  const [boardOutput] = await runners.board([
-    isLandscape ? resizeFrame(portrait) : uprightFrame,
-  ]);
-  const board = decodeBoard(new Float32Array(boardOutput!));
-
-  const mapToPhoto = (point: Point, image: RgbImage): PixelPoint => {
-    const pixel = mapToImage(point, image);
-    const [u, v] = [pixel.x / image.width, pixel.y / image.height];
-    const [x, y] = image === upright ? [u, v] : [v, 1 - u];
-    return [Math.round(x * width * 10) / 10, Math.round(y * height * 10) / 10];
-  };
-  return {
-    boardCorners: board && board.corners.map((corner) => mapToPhoto(corner, portrait)),
-    headCenter: player && mapToPhoto(player.head, upright),
-    shoulderPoints: player && player.shoulders.map((point) => mapToPhoto(point, upright)),
-  };
+  const player = state.pose?.player;
+  return player
+    ? { head: mapToPixels(player.head), shoulders: player.shoulders.map(mapToPixels) }
+    : null;
 }

@@ -35,7 +35,7 @@ export const SEED_REGIONS: PoseRegion[] = [
 ];
 
 const MAX_MISS_COUNT = 2;
-const MIN_SETTLED_RANK = 0.65;
+const MIN_SETTLED_RANK = 0.7;
 /** The distance from the frame's centre line within which a person is central. */
 const CENTRAL_HALF_WIDTH = 0.15;
 const OFF_CENTER_PENALTY = 3;

@@ -135,17 +135,17 @@ export function decodePose(outputs: ArrayBuffer[], region: PoseRegion): Pose | n
   const [leftEar, rightEar, left, right] = refined.map((item) =>
     mapToFrame(item.point)
   ) as [Point, Point, Point, Point];
-  const center = mapToFrame(readLandmark(LANDMARK.bodyCenter));
-  const bodyRadius = measureDistance(
-    center,
-    mapToFrame(readLandmark(LANDMARK.bodyExtent))
-  );
+  const head = computeMidpoint(leftEar, rightEar);
+  const hips = mapToFrame(readLandmark(LANDMARK.bodyCenter));
+  const bodyRadius = measureDistance(hips, mapToFrame(readLandmark(LANDMARK.bodyExtent)));
+  // The hips are usually out of view, and their estimate drifts toward a neighbour.
+  const neck = computeMidpoint(head, computeMidpoint(left, right));
   return {
-    player: {
-      head: computeMidpoint(leftEar, rightEar),
-      shoulders: left.x < right.x ? [left, right] : [right, left],
-    },
+    player: { head, shoulders: left.x < right.x ? [left, right] : [right, left] },
     confidence,
-    region: { center, size: bodyRadius * REGION_SIZE_PER_BODY_RADIUS },
+    region: {
+      center: { x: neck.x, y: hips.y },
+      size: bodyRadius * REGION_SIZE_PER_BODY_RADIUS,
+    },
   };
 }
