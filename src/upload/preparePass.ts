@@ -7,6 +7,8 @@ import type { UploadJob } from './UploadJob';
 
 /** Full 1080p, at a rate that keeps the board's markers decodable. */
 const ENCODING = { maxEdgePx: 1920, bitsPerSecond: 8_000_000 };
+/** A 240 s pass, twice: the encoder copies its output to move the index to the front. */
+const MIN_FREE_BYTES = 500_000_000;
 const DURATION_TOLERANCE_S = 1;
 /** Hardware encoders may round a dimension to a whole macroblock. */
 const EDGE_TOLERANCE_PX = 16;
@@ -64,8 +66,7 @@ export async function preparePass(job: UploadJob, passNumber: PassNumber): Promi
   if (isSent || (await hasCompressedCopy(job, passNumber))) {
     return;
   }
-  const sourceBytes = await files.getSize(job.getRecording(passNumber).path);
-  if (!sourceBytes) {
+  if (!(await files.getSize(job.getRecording(passNumber).path))) {
     throw new UploadFailedError({ kind: 'file_missing', passNumber });
   }
   try {
@@ -74,8 +75,7 @@ export async function preparePass(job: UploadJob, passNumber: PassNumber): Promi
   } catch (error) {
     throwIfAborted(job.signal);
     crashReporter.captureError(error);
-    // The encoder writes its output twice, to move the index to the front.
-    const hasSpace = (await files.getFreeBytes()) > 2 * sourceBytes;
+    const hasSpace = (await files.getFreeBytes()) >= MIN_FREE_BYTES;
     throw new UploadFailedError({
       kind: hasSpace ? 'compression_failed' : 'no_space',
       passNumber,
