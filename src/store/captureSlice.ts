@@ -2,6 +2,12 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const captureSlice = createSlice({
   name: 'capture',
-  initialState: {},
-  reducers: {},
+  initialState: { isSpeechMuted: false },
+  reducers: {
+    speechMuteToggled(state) {
+      state.isSpeechMuted = !state.isSpeechMuted;
+    },
+  },
 });
+
+export const { speechMuteToggled } = captureSlice.actions;

@@ -1,0 +1,102 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../domain/format';
+import {
+  getPassFaults,
+  MAX_PASS_DURATION_S,
+  MIN_PASS_DURATION_S,
+  type PassFault,
+} from '../../domain/passQuality';
+import type { PassNumber, RecordedPass } from '../../domain/scanSession';
+import type { PassLoss, PassLossReason } from '../../hooks/usePassRecorder';
+import { spacing } from '../../theme';
+import { ContactSupportButton } from '../ContactSupportButton';
+import { Button, Icon, Text, useAnnouncement } from '../ui';
+import { panelStyles } from './panelStyles';
+
+const LOSS_MESSAGES: Record<PassLossReason, string> = {
+  interrupted: 'A call or another app took the camera.',
+  backgrounded: 'Filming stops when you leave the app.',
+  storage_full: 'Your phone ran out of space. Free some up first.',
+  recorder_failed: 'The camera stopped unexpectedly.',
+};
+
+const FAULT_MESSAGES: Record<PassFault, string> = {
+  too_short: `It must last at least ${MIN_PASS_DURATION_S} seconds.`,
+  too_long: `It must last ${MAX_PASS_DURATION_S / 60} minutes at most.`,
+  low_coverage: 'The board wasn’t clear for long enough.',
+};
+
+interface WarningCardProps {
+  title: string;
+  message: string;
+  action?: ReactNode;
+}
+
+function WarningCard({ title, message, action }: WarningCardProps): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <View role="alert" style={[panelStyles.panel, panelStyles.compactPanel, styles.card]}>
+      <Icon glyph={TriangleAlert} color="accent" />
+      <View style={styles.cardText}>
+        <Text variant="overlayLabel">{title}</Text>
+        <Text variant="overlayCaption" color="textSecondary">
+          {message}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
+    </View>
+  );
+}
+
+/** Says why a pass was not kept, and offers support from the second loss in a row. */
+export function PassLossNotice({
+  passNumber,
+  loss,
+}: {
+  passNumber: PassNumber;
+  loss: PassLoss;
+}): ReactElement {
+  return (
+    <WarningCard
+      title={`Please film pass ${passNumber} again`}
+      message={LOSS_MESSAGES[loss.reason]}
+      action={loss.count >= 2 && <ContactSupportButton topic="Recording a pass" />}
+    />
+  );
+}
+
+/** Reports on pass 1 while the player is still in position and it is quick to redo. */
+export function FirstPassNotice({
+  pass,
+  onRedo,
+}: {
+  pass: RecordedPass;
+  onRedo(): void;
+}): ReactElement {
+  const [fault] = getPassFaults(pass);
+  if (fault) {
+    return (
+      <WarningCard
+        title="Pass 1 can’t be sent"
+        message={FAULT_MESSAGES[fault]}
+        action={<Button label="Redo pass 1" variant="link" onPress={onRedo} />}
+      />
+    );
+  }
+  return (
+    <View style={[panelStyles.pill, styles.savedPill]}>
+      <Icon glyph={CircleCheck} color="success" size={20} />
+      <Text variant="overlayLabel">Pass 1 saved · {formatClock(pass.durationS)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 12, paddingHorizontal: spacing.md },
+  cardText: { flex: 1 },
+  action: { alignItems: 'flex-start', marginTop: -6, marginBottom: -10 },
+  savedPill: { alignSelf: 'center' },
+});

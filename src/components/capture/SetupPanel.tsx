@@ -1,0 +1,112 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GuidanceStatus } from '../../capture/guidanceStatus';
+import type { PassNumber } from '../../domain/scanSession';
+import { radii, spacing } from '../../theme';
+import { Button, Icon, Text } from '../ui';
+import { PANEL_FILLS, useIsCompactScreen } from './panelStyles';
+
+export const RETURN_PROMPT = 'Now come back along the same arc';
+
+const SETUP_STEPS: Record<PassNumber, string> = {
+  1: 'Helper or music stand at the player’s right, with the book’s printed side to the camera.',
+  2: 'Start where pass 1 ended, at the player’s left. The player and the book stay still.',
+};
+
+const COMPACT_SETUP_STEPS: Record<PassNumber, string> = {
+  1: 'Helper or stand at the player’s right, book’s printed side to the camera.',
+  2: 'Start at the player’s left.',
+};
+
+interface SetupPanelProps {
+  passNumber: PassNumber;
+  status: Pick<GuidanceStatus, 'hasBoard' | 'hasPlayer' | 'hasLight'>;
+  /** Replaces the heading and disables the button, while the camera gives no picture. */
+  unavailableReason?: string;
+  isStarting?: boolean;
+  onStart(): void;
+}
+
+function getHeading({ passNumber, status }: SetupPanelProps): string {
+  if (passNumber === 2) {
+    return RETURN_PROMPT;
+  }
+  return status.hasBoard ? 'Ready when you are' : 'Find the board to start';
+}
+
+function CheckTile({ label, isMet }: { label: string; isMet: boolean }): ReactElement {
+  const isCompact = useIsCompactScreen();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${isMet ? 'good' : 'not yet'}`}
+      style={[styles.check, isCompact && styles.compactCheck]}
+    >
+      <Icon
+        glyph={isMet ? CircleCheck : CircleDashed}
+        color={isMet ? 'success' : 'textSecondary'}
+        size={18}
+        strokeWidth={2.6}
+      />
+      <Text
+        variant={isCompact ? 'overlayCaption' : 'overlayLabel'}
+        color={isMet ? 'text' : 'textSecondary'}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function SetupPanel(props: SetupPanelProps): ReactElement {
+  const { passNumber, status, unavailableReason, isStarting, onStart } = props;
+  const isCompact = useIsCompactScreen();
+  const isAvailable = unavailableReason === undefined;
+
+  return (
+    <>
+      <View style={styles.text}>
+        <Text variant={isCompact ? 'overlayLabel' : 'overlayHeading'} role="heading">
+          {unavailableReason ?? getHeading(props)}
+        </Text>
+        <Text variant="overlayCaption" color="textSecondary">
+          {(isCompact ? COMPACT_SETUP_STEPS : SETUP_STEPS)[passNumber]}
+        </Text>
+      </View>
+      <View style={styles.checks}>
+        <CheckTile label="Board" isMet={isAvailable && status.hasBoard} />
+        <CheckTile label="Player" isMet={isAvailable && status.hasPlayer} />
+        <CheckTile label="Light" isMet={isAvailable && status.hasLight} />
+      </View>
+      <Button
+        label={`Start pass ${passNumber}`}
+        icon={CircleDot}
+        isDisabled={!isAvailable || !status.hasBoard}
+        isBusy={isStarting}
+        onPress={onStart}
+        style={isCompact && styles.compactButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: 2 },
+  checks: { flexDirection: 'row', gap: spacing.sm },
+  check: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 40,
+    borderRadius: radii.sm,
+    backgroundColor: PANEL_FILLS.tile,
+  },
+  compactCheck: { minHeight: 30, gap: spacing.xs },
+  compactButton: { minHeight: 50 },
+});
