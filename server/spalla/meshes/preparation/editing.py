@@ -3,6 +3,7 @@
 import fast_simplification
 import numpy as np
 import trimesh
+from scipy.spatial import ConvexHull
 
 from spalla.meshes.preparation.neck_cut import NeckCut
 from spalla.meshes.preparation.surface import (
@@ -17,6 +18,7 @@ from spalla.meshes.preparation.surface import (
 
 WELD_DECIMAL_DIGITS = 2
 PLANE_TOLERANCE_MM = 0.02
+MAX_RIM_DENT_MM = 6.0
 CONTACT_VOXEL_SIZE_MM = 3.0
 MIN_PART_AREA_RATIO = 0.01
 
@@ -95,7 +97,10 @@ def find_rim(mesh: trimesh.Trimesh, cut: NeckCut) -> FloatArray:
 
 
 def build_cap(rim: FloatArray) -> tuple[FloatArray, IndexArray]:
-    """Return a flat fan over the rim. It also closes the open arc of a front-only scan."""
+    """Return a flat fan around its last vertex. It also closes the arc of a front-only scan."""
+    # Hair or a collar can give several loops; the fan covers the outermost.
+    edges = ConvexHull(rim[:, [X, Z]], qhull_options="QJ").equations
+    rim = rim[(rim[:, [X, Z]] @ edges[:, :2].T + edges[:, 2]).max(axis=1) > -MAX_RIM_DENT_MM]
     centre = rim.mean(axis=0)
     offsets = rim - centre
     ordered_rim = rim[np.argsort(np.arctan2(offsets[:, X], offsets[:, Z]))]

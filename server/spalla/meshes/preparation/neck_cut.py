@@ -13,19 +13,23 @@ from scipy.spatial import ConvexHull
 
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.shoulders import Shoulders
-from spalla.meshes.preparation.surface import FloatArray, X, Y, Z, measure_profile
+from spalla.meshes.preparation.surface import ROW_HEIGHT_MM, FloatArray, X, Y, Z, measure_profile
 
-MIN_SLOPE = np.tan(np.radians(12))
-MAX_SLOPE = np.tan(np.radians(45))
+# In order of preference. Only a mesh that staff have cropped may need the last two.
+SLOPES = np.tan(np.radians([15, 20, 25, 30, 35, 40, 45, 8, 0]))
+# Directions in which the chin is looked for, since the head may be turned.
+VIEW_AZIMUTHS = np.radians([0, -35, 35])
+THROAT_DEPTH_SHARE = 0.8
+SECTOR_COUNT = 12
 # The ratios are fractions of the shoulder width.
-STUB_HEIGHT_RATIO = 0.045
+STUB_HEIGHT_RATIO = 0.035
+SPARING_HEIGHT_RATIO = -0.055
 CHIN_CLEARANCE_RATIO = 0.04
 PROFILE_HALF_WIDTH_RATIO = 0.2
-PROFILE_RANGE_RATIOS = (-0.3, 0.6)
+PROFILE_REACH_RATIO = 0.7
+PROFILE_RANGE_RATIOS = (-0.35, 0.6)
 MIN_THROAT_DEPTH_RATIO = 0.025
-LOWEST_THROAT_RATIO = -0.17
-# Anything taller than this above the neck's base is more than a cropped neck.
-MAX_BARE_NECK_HEIGHT_RATIO = 0.3
+LOWEST_CROP_RATIO = -0.16
 
 
 @dataclass(frozen=True)
@@ -51,49 +55,64 @@ class NeckCut:
 
 
 def find_neck_cut(points: FloatArray, shoulders: Shoulders, lower_cut_mm: float) -> NeckCut:
-    width = shoulders.width_mm
-    height = min(STUB_HEIGHT_RATIO * width, shoulders.head_height_mm - 0.01 * width)
-    throat_y, throat_z, throat_depth = _find_throat(points, width)
+    heights = _limit_heights_by_chin(points, shoulders)
+    heights = heights.clip(max=STUB_HEIGHT_RATIO * shoulders.width_mm)
+    if not shoulders.has_whole_head:
+        heights = heights.clip(max=_limit_heights_by_crop(points, shoulders))
+    # A shallow plane stays furthest from the angle of the jaw, so the first one that spares
+    # the shoulders is taken; failing that, the highest.
+    index = heights.clip(max=SPARING_HEIGHT_RATIO * shoulders.width_mm).argmax()
+    return NeckCut(float(heights[index]) - lower_cut_mm, float(SLOPES[index]))
 
-    if throat_depth < MIN_THROAT_DEPTH_RATIO * width:
-        if shoulders.head_height_mm > MAX_BARE_NECK_HEIGHT_RATIO * width:
-            raise MeshRefusedError(
-                RefusalCause.CHIN_NOT_SEPARABLE,
-                "The chin cannot be told apart from the neck and chest. Crop the mesh at the "
-                "neck, or request a re-scan with the neck uncovered.",
-            )
-        return NeckCut(height - lower_cut_mm, MIN_SLOPE)
-    if throat_y < LOWEST_THROAT_RATIO * width:
+
+def _limit_heights_by_crop(points: FloatArray, shoulders: Shoulders) -> FloatArray:
+    """Return, for each slope, the highest plane under the staff's own crop all the way round."""
+    neck = points[np.hypot(points[:, X], points[:, Z]) < 0.7 * shoulders.neck_width_mm]
+    # A sector with nothing this high was never scanned.
+    neck = neck[neck[:, Y] > LOWEST_CROP_RATIO * shoulders.width_mm]
+    sectors = np.arctan2(neck[:, X], neck[:, Z]) // (2 * np.pi / SECTOR_COUNT)
+    heights = neck[:, [Y]] + neck[:, [Z]] * SLOPES
+    tops = np.array([heights[sectors == sector].max(axis=0) for sector in np.unique(sectors)])
+    return np.asarray(tops.min(axis=0) - ROW_HEIGHT_MM)
+
+
+def _limit_heights_by_chin(points: FloatArray, shoulders: Shoulders) -> FloatArray:
+    """Return, for each slope, the highest plane that passes clear under the chin."""
+    width = shoulders.width_mm
+    found = (_find_throat(points, width, azimuth) for azimuth in VIEW_AZIMUTHS)
+    throats = np.array([throat for throat in found if throat is not None]).reshape(-1, 3)
+    if len(throats) == 0 and shoulders.has_whole_head:
         raise MeshRefusedError(
             RefusalCause.CHIN_NOT_SEPARABLE,
-            "The chin, or something under it, reaches below the collarbones. Remove it from "
-            "the mesh, or request a re-scan with the head upright.",
+            "The chin cannot be told apart from the neck and chest. Crop the mesh at the "
+            "neck, or request a re-scan with the neck uncovered.",
         )
-
-    limit_y = throat_y - CHIN_CLEARANCE_RATIO * width
-    limit_z = max(throat_z, 1.0)
-    # Lowering goes first, but only to the neck's base: below it are the shoulders.
-    slope = float(np.clip((min(height, 0) - limit_y) / limit_z, MIN_SLOPE, MAX_SLOPE))
-    return NeckCut(min(height, limit_y + slope * limit_z) - lower_cut_mm, slope)
+    clearances = CHIN_CLEARANCE_RATIO * width * np.hypot(1, SLOPES)
+    heights = throats[:, [Y]] + throats[:, [Z]] * SLOPES - clearances
+    return np.asarray(heights.min(axis=0, initial=np.inf))
 
 
-def _find_throat(points: FloatArray, width_mm: float) -> tuple[float, float, float]:
-    """Return the y, z and depth of the deepest hollow under the front profile's convex hull."""
+def _find_throat(points: FloatArray, width_mm: float, azimuth: float) -> FloatArray | None:
+    """Return the top of the deepest hollow in the profile that faces `azimuth`, if it has one."""
+    forward = np.array([np.sin(azimuth), 0, np.cos(azimuth)])
     bottom, top = np.array(PROFILE_RANGE_RATIOS) * width_mm
     column = points[
-        (np.abs(points[:, X]) < PROFILE_HALF_WIDTH_RATIO * width_mm)
+        (np.abs(points @ np.cross([0, 1, 0], forward)) < PROFILE_HALF_WIDTH_RATIO * width_mm)
+        & (np.abs(points @ forward) < PROFILE_REACH_RATIO * width_mm)
         & (points[:, Y] > bottom)
         & (points[:, Y] < top)
-        & (np.abs(points[:, Z]) < 0.8 * width_mm)
     ]
-    heights, fronts = measure_profile(column[:, Y], column[:, Z])
+    heights, fronts = measure_profile(column[:, Y], column @ forward)
     # Two corners far behind the body close the hull, which leaves only its front side.
-    corners = [[heights[0], -2 * width_mm], [heights[-1], -2 * width_mm]]
+    corners = [[heights[0], -2 * width_mm], [heights[-1] - 1, -2 * width_mm]]
     hull = ConvexHull(np.vstack([np.column_stack([heights, fronts]), corners]))
     rows = np.sort(hull.vertices[hull.vertices < len(heights)])[::-1]
     depths = np.interp(heights, heights[rows], fronts[rows]) - fronts
+    if depths.max() < MIN_THROAT_DEPTH_RATIO * width_mm:
+        return None
+
     # The hollow spans the whole neck. Follow it up to where the chin starts to fill it.
     row = depths.argmax()
-    while row > 0 and depths[row - 1] >= 0.75 * depths.max():
+    while row > 0 and depths[row - 1] >= THROAT_DEPTH_SHARE * depths.max():
         row -= 1
-    return float(heights[row]), float(fronts[row]), float(depths.max())
+    return np.asarray(fronts[row] * forward + [0, heights[row], 0])

@@ -11,6 +11,7 @@ from scipy.spatial import KDTree
 from scipy.spatial.transform import Rotation
 from trimesh.transformations import translation_matrix
 
+from spalla.meshes.preparation.facing import is_facing_front
 from spalla.meshes.preparation.options import Axis, PreparationOptions, Units
 from spalla.meshes.preparation.player import find_player
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
@@ -21,11 +22,13 @@ from spalla.meshes.preparation.surface import FloatArray, X, Y, Z
 SYMMETRY_PROBE_COUNT = 800
 SYMMETRY_POINT_COUNT = 20_000
 SYMMETRY_TOLERANCE_MM = 5.0
+# Median distance between the two sides when mirrored, as a fraction of the shoulder width.
+MAX_ASYMMETRY_RATIO = 0.035
 MAX_YAW_DEG = 45
 MAX_LEAN_DEG = 20
 # A smaller correction is within a body's natural asymmetry, so the stated axes are kept.
 MIN_CORRECTION_DEG = 3
-DIAGNOSIS_POINT_COUNT = 200_000
+DIAGNOSIS_POINT_COUNT = 120_000
 
 
 def locate_player(
@@ -60,11 +63,12 @@ def _locate_as_stated(
     if straightening is not None:
         transform = straightening @ transform
         shoulders = find_player(trimesh.transform_points(source_points, transform))
-    if shoulders.forward_offset_mm < 0:
+    transform = translation_matrix(-shoulders.neck_base) @ transform
+    if not is_facing_front(trimesh.transform_points(source_points, transform), shoulders):
         raise MeshRefusedError(
             RefusalCause.WRONG_AXIS, f"Wrong axis: the player does not face {options.front}."
         )
-    return translation_matrix(-shoulders.neck_base) @ transform, shoulders
+    return transform, shoulders
 
 
 def _fit_straightening(points: FloatArray, width_mm: float) -> FloatArray | None:
@@ -85,14 +89,20 @@ def _fit_straightening(points: FloatArray, width_mm: float) -> FloatArray | None
 
     limits = np.array([MAX_YAW_DEG, MAX_LEAN_DEG, 0.1 * width_mm])
     starts = np.array(list(itertools.product(range(-40, 41, 10), (-12, -6, 0, 6, 12), [1.0])))
-    yaw_deg, lean_deg, _ = least_squares(
+    fit = least_squares(
         measure_asymmetry,
         min(starts, key=lambda start: np.log1p(measure_asymmetry(start)).sum()),
         bounds=(-limits, limits),
         loss="cauchy",
         f_scale=SYMMETRY_TOLERANCE_MM,
         max_nfev=15,
-    ).x
+    )
+    if np.median(fit.fun) > MAX_ASYMMETRY_RATIO * width_mm:
+        raise MeshRefusedError(
+            RefusalCause.NO_SHOULDERS,
+            "No neck and shoulders were recognised: the left and right sides do not match.",
+        )
+    yaw_deg, lean_deg, _ = fit.x
     if np.hypot(yaw_deg, lean_deg) < MIN_CORRECTION_DEG:
         return None
     transform = np.eye(4)

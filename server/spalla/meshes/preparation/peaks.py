@@ -15,6 +15,7 @@ from spalla.meshes.preparation.surface import FloatArray, Y, build_voxel_graph, 
 
 VOXEL_SIZE_MM = 8.0
 MIN_PROMINENCE_MM = 24.0
+MIN_CLUSTER_VOXEL_COUNT = 200
 
 
 @dataclass(frozen=True)
@@ -40,7 +41,9 @@ def find_peaks(points: FloatArray) -> list[Peak]:
     ).tocsr()
 
     point_contours = voxel_contours[voxel_indices]
-    tops = np.setdiff1d(np.arange(contour_count), lower)
+    voxel_clusters = label_components(len(voxels), pairs)
+    is_substantial = np.bincount(voxel_clusters)[voxel_clusters] >= MIN_CLUSTER_VOXEL_COUNT
+    tops = np.setdiff1d(voxel_contours[is_substantial], lower)
     is_claimed = np.zeros(contour_count, dtype=bool)
     peaks = []
     for top in tops[np.argsort(-layers[tops], kind="stable")]:

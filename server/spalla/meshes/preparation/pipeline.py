@@ -11,7 +11,7 @@ from spalla.meshes.preparation.options import PreparationOptions
 from spalla.meshes.preparation.orientation import locate_player
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.source import build_stated_transform, load_source
-from spalla.meshes.preparation.surface import FloatArray, X, sample_points
+from spalla.meshes.preparation.surface import FloatArray, X, Y, sample_points
 from spalla.meshes.preparation.torso import OUTER_BOX_RATIOS, find_torso_box
 from spalla.meshes.schemas import MeshSummary
 
@@ -19,8 +19,9 @@ MAX_TRIANGLE_COUNT = 60_000
 MAX_SIZE_BYTES = 1_500_000
 # Leaves room for the triangles that cutting and capping add.
 DECIMATED_TRIANGLE_COUNT = 56_000
-# Fraction of the shoulder width; a cut that reaches further takes the rest's place with it.
-MAX_RIM_REACH_RATIO = 0.36
+# Fractions of the shoulder width. A cut that reaches further removes where the rest sits.
+MAX_RIM_REACH_RATIO = 0.33
+LOWEST_RIM_RATIO = -0.3
 
 
 @dataclass(frozen=True)
@@ -46,12 +47,12 @@ def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh
     body = editing.decimate(editing.keep_body(body, width_mm), DECIMATED_TRIANGLE_COUNT)
     # Decimation moves vertices, so the cut that guarantees face removal comes after it.
     body = editing.keep_body(editing.crop_exactly(body, cut, outer_box), width_mm)
-    torso_box = find_torso_box(sample_points(body)[0], shoulders)
-    body = editing.keep_body(editing.crop_exactly(body, cut, torso_box), width_mm)
-
     rim = editing.find_rim(body, cut)
     _check_rim(rim, width_mm, options.lower_cut_mm)
-    capped = _add_cap(editing.orient_outward(body), rim, cut)
+    torso_box = find_torso_box(sample_points(body)[0], shoulders, rim[:, Y].min())
+    body = editing.keep_body(editing.crop_exactly(body, cut, torso_box), width_mm)
+
+    capped = _add_cap(editing.orient_outward(body), cut)
     glb = _export_glb(capped)
     summary = MeshSummary(
         size_bytes=len(glb),
@@ -74,23 +75,26 @@ def _check_rim(rim: FloatArray, width_mm: float, lower_cut_mm: float) -> None:
             RefusalCause.NO_SHOULDERS,
             "The neck is not joined to the shoulders. Fill the holes around its base.",
         )
-    if rim[:, X].max() <= MAX_RIM_REACH_RATIO * width_mm:
+    if (
+        rim[:, X].max() <= MAX_RIM_REACH_RATIO * width_mm
+        and rim[:, Y].min() >= LOWEST_RIM_RATIO * width_mm
+    ):
         return
     if lower_cut_mm > 0:
         raise MeshRefusedError(
             RefusalCause.CUT_TOO_LOW,
-            f"Lowering the cut by {lower_cut_mm:g} mm removes the top of the left shoulder.",
+            f"Lowering the cut by {lower_cut_mm:g} mm removes the left collarbone.",
         )
     raise MeshRefusedError(
         RefusalCause.CHIN_NOT_SEPARABLE,
-        "A cut below the chin would remove the top of the left shoulder. Crop the head from "
-        "the mesh, or request a re-scan with the head upright.",
+        "The chin, or something under it, is so low that a cut below it would remove the left "
+        "collarbone. Remove it from the mesh, or request a re-scan with the head upright.",
     )
 
 
-def _add_cap(body: trimesh.Trimesh, rim: FloatArray, cut: NeckCut) -> trimesh.Trimesh:
+def _add_cap(body: trimesh.Trimesh, cut: NeckCut) -> trimesh.Trimesh:
     """The cap has its own vertices, so that its edge stays sharp under smooth shading."""
-    cap_vertices, cap_faces = editing.build_cap(rim)
+    cap_vertices, cap_faces = editing.build_cap(editing.find_rim(body, cut))
     body_normals = np.array(body.vertex_normals)
     # glTF requires unit normals, also where the faces around a vertex cancel out.
     body_normals[np.linalg.norm(body_normals, axis=1) < 0.5] = [0, 0, 1]

@@ -8,12 +8,13 @@ from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.shoulders import Shoulders, find_shoulders
 from spalla.meshes.preparation.surface import FloatArray, X, Y, Z
 
-MIN_SHOULDER_WIDTH_MM = 190
+MIN_SHOULDER_WIDTH_MM = 185
 MAX_SHOULDER_WIDTH_MM = 640
+MAX_HEAD_HEIGHT_MM = 450
 MIN_SCENE_SIZE_MM = 150
 MAX_SCENE_SIZE_MM = 5000
 # Fractions of the shoulder width.
-WHOLE_HEAD_HEIGHT_RATIO = 0.45
+SEARCH_DEPTH_RATIO = 0.8
 SAME_PERSON_DISTANCE_RATIO = 0.4
 
 CROWN_HEIGHT_MM = 80
@@ -44,9 +45,8 @@ def find_player(points: FloatArray) -> Shoulders:
     if people:
         return people[0]
 
-    # The crown of a head has the proportions of tiny shoulders, but no head above it.
     for match in (match for matches in matches_by_peak for match in matches):
-        if _has_whole_head(match) or match.width_mm > MAX_SHOULDER_WIDTH_MM:
+        if not _has_plausible_width(match):
             raise MeshRefusedError(
                 RefusalCause.IMPLAUSIBLE_SIZE,
                 f"Implausible size: the shoulders are {match.width_mm:,.0f} mm wide, expected "
@@ -55,22 +55,22 @@ def find_player(points: FloatArray) -> Shoulders:
     raise MeshRefusedError(
         RefusalCause.NO_SHOULDERS,
         "No neck and shoulders were recognised. The mesh must show the base of the neck and "
-        "both shoulders, upright and clear of furniture.",
+        "both shoulders, with the head upright and nothing on the left shoulder.",
     )
 
 
 def _choose_match(matches: list[Shoulders]) -> Shoulders | None:
-    """Prefer the highest match under a whole head, then the lowest: a hat's brim matches too."""
+    """Take the lowest plausible match: a hat's brim can match too, with the face below it."""
     plausible = [
         match
         for match in matches
-        if MIN_SHOULDER_WIDTH_MM <= match.width_mm <= MAX_SHOULDER_WIDTH_MM
+        if _has_plausible_width(match) and match.head_height_mm <= MAX_HEAD_HEIGHT_MM
     ]
-    return next(filter(_has_whole_head, plausible), plausible[-1]) if plausible else None
+    return plausible[-1] if plausible else None
 
 
-def _has_whole_head(shoulders: Shoulders) -> bool:
-    return shoulders.head_height_mm >= WHOLE_HEAD_HEIGHT_RATIO * shoulders.width_mm
+def _has_plausible_width(shoulders: Shoulders) -> bool:
+    return MIN_SHOULDER_WIDTH_MM <= shoulders.width_mm <= MAX_SHOULDER_WIDTH_MM
 
 
 def _locate_head(peak: Peak) -> FloatArray | None:
@@ -93,7 +93,13 @@ def _locate_head(peak: Peak) -> FloatArray | None:
 def _has_several_people(people: list[Shoulders], heads: list[FloatArray]) -> bool:
     if not people:
         return len(heads) > 1
+    player = people[0]
+    # Far below the shoulders only a whole person counts, since a knee is a dome too.
+    lowest_height = player.neck_base[Y] - SEARCH_DEPTH_RATIO * player.width_mm
+    positions = np.array(
+        [head for head in heads if head[Y] > lowest_height]
+        + [p.neck_base for p in people if p.has_whole_head or p.neck_base[Y] > lowest_height]
+    )
     # One person can give several peaks: a hole under the chin may detach the head.
-    positions = np.array([person.neck_base for person in people] + heads)[:, [X, Z]]
-    distances = np.linalg.norm(positions - positions[0], axis=1)
-    return bool(distances.max() > SAME_PERSON_DISTANCE_RATIO * people[0].width_mm)
+    distances = np.linalg.norm((positions - player.neck_base)[:, [X, Z]], axis=1)
+    return bool(distances.max() > SAME_PERSON_DISTANCE_RATIO * player.width_mm)

@@ -11,18 +11,42 @@ from dataclasses import dataclass
 import numpy as np
 from scipy import signal
 
-from spalla.meshes.preparation.surface import FloatArray, X, Y, Z, measure_profile
+from spalla.meshes.preparation.surface import (
+    ROW_HEIGHT_MM,
+    FloatArray,
+    X,
+    Y,
+    Z,
+    get_midrange,
+    measure_profile,
+)
 
 # Outward run per unit of descent above which the outline counts as shallow (55 degrees).
 SHALLOW_RUN = 0.7
+# The same for the end of the shoulder (42 degrees), so that an arm held out is not part of it.
+TIP_RUN = 1.1
 MIN_FLARE_MM = 10.0
-MAX_NECK_WIDTH_RATIO = 0.62
-MIN_NECK_WIDTH_RATIO = 0.14
-# The ratios below are fractions of the shoulder width too.
+# The ratios are fractions of the shoulder width.
+NECK_WIDTH_RATIOS = (0.14, 0.62)
+WHOLE_HEAD_HEIGHT_RATIO = 0.3
 MAX_HEAD_HEIGHT_RATIO = 1.4
-MAX_BODY_DEPTH_RATIO = 0.8
-MAX_BASE_HEIGHT_DIFFERENCE_RATIO = 0.2
+MAX_BASE_HEIGHT_DIFFERENCE_RATIO = 0.3
 MIN_RIGHT_SHOULDER_RATIO = 0.08
+MIN_SHOULDER_DROP_RATIO = 0.06
+MIN_SHOULDER_DEPTH_RATIO = 0.06
+
+
+@dataclass(frozen=True)
+class _ShapeLimits:
+    # Of the shoulder's outline from the straight line between the neck's base and the tip.
+    max_bulge_ratio: float
+    max_shoulder_depth_ratio: float
+    max_body_depth_ratio: float
+
+
+_LIMITS_WITH_HEAD = _ShapeLimits(0.06, 0.5, 0.8)
+# With no head to confirm a match, any dome resembles shoulders, a lying head's face included.
+_LIMITS_WITHOUT_HEAD = _ShapeLimits(0.028, 0.34, 0.66)
 
 
 @dataclass(frozen=True)
@@ -32,8 +56,12 @@ class Shoulders:
     width_mm: float
     # Height of everything above `neck_base`; small for a mesh cropped at the neck.
     head_height_mm: float
-    # How far the neck and head are in front of the shoulder's ridge; negative from behind.
-    forward_offset_mm: float
+    # The z of the left shoulder's ridge, relative to `neck_base`.
+    ridge_offset_mm: float
+
+    @property
+    def has_whole_head(self) -> bool:
+        return self.head_height_mm >= WHOLE_HEAD_HEIGHT_RATIO * self.width_mm
 
 
 @dataclass(frozen=True)
@@ -64,48 +92,67 @@ def _find_flares(point_heights: FloatArray, point_reaches: FloatArray) -> list[_
     # top row be a base and the bottom row a tip.
     flare = np.concatenate([[np.inf], reaches + SHALLOW_RUN * heights, [-np.inf]])
     bases = signal.find_peaks(-flare, prominence=MIN_FLARE_MM)[0] - 1
-    tips = signal.find_peaks(flare, prominence=MIN_FLARE_MM)[0] - 1
-    return [
-        _Flare(heights[base], reaches[base], heights[tip], reaches[tip])
-        for base, tip in zip(bases, tips, strict=False)
-    ]
+    ends = signal.find_peaks(flare, prominence=MIN_FLARE_MM)[0]
+    flares = []
+    for base, end in zip(bases, ends, strict=False):
+        tip = base + (reaches + TIP_RUN * heights)[base:end].argmax()
+        flares.append(_Flare(heights[base], reaches[base], heights[tip], reaches[tip]))
+    return flares
 
 
 def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoulders | None:
-    neck_width = left.base_reach + right.base_reach
-    centre_x = (left.base_reach - right.base_reach) / 2
+    # A head tilted to one side makes the other side of the neck look like shoulder.
+    lower_base, upper_base = sorted([left.base_height, right.base_height])
+    base_height = min((lower_base + upper_base) / 2, lower_base + 2 * ROW_HEIGHT_MM)
+    neck = points[np.abs(points[:, Y] - base_height) < ROW_HEIGHT_MM]
+    if len(neck) == 0:
+        return None
+    neck_width = np.ptp(neck[:, X])
+    centre_x = get_midrange(neck[:, X])
     width = 2 * (left.tip_reach - centre_x)
-    base_height = (left.base_height + right.base_height) / 2
     head_height = points[:, Y].max() - base_height
     if not (
-        MIN_NECK_WIDTH_RATIO * width < neck_width < MAX_NECK_WIDTH_RATIO * width
+        NECK_WIDTH_RATIOS[0] * width < neck_width < NECK_WIDTH_RATIOS[1] * width
         and head_height < MAX_HEAD_HEIGHT_RATIO * width
-        and abs(left.base_height - right.base_height) < MAX_BASE_HEIGHT_DIFFERENCE_RATIO * width
+        and upper_base - lower_base < MAX_BASE_HEIGHT_DIFFERENCE_RATIO * width
+        and left.base_height - left.tip_height > MIN_SHOULDER_DROP_RATIO * width
         and right.tip_reach - right.base_reach > MIN_RIGHT_SHOULDER_RATIO * width
     ):
         return None
 
-    offsets = points[:, X] - centre_x
-    column = points[(np.abs(offsets) < neck_width / 2) & (points[:, Y] > left.tip_height)]
-    neck = column[np.abs(column[:, Y] - base_height) < 0.02 * width]
-    inner_shoulder = points[np.abs(offsets - neck_width / 2 - 0.08 * width) < 0.02 * width]
-    inner_shoulder = inner_shoulder[inner_shoulder[:, Y] < left.base_height]
-    if len(neck) == 0 or len(inner_shoulder) == 0:
+    body = points[(points[:, Y] > left.tip_height) & (points[:, Y] < base_height + 0.02 * width)]
+    inner_shoulder = _select_strip(body, left.base_reach + 0.08 * width, 0.04 * width)
+    if len(inner_shoulder) == 0:
         return None
-    if np.ptp(column[column[:, Y] < base_height + 0.02 * width, Z]) > MAX_BODY_DEPTH_RATIO * width:
-        return None
-
-    centre_z = _get_midrange(neck[:, Z])
-    head_z = _get_midrange(column[column[:, Y] >= neck[:, Y].min(), Z])
+    # A lowered chin can be level with the neck's base, so its front is not trusted.
+    centre_z = min(get_midrange(neck[:, Z]), neck[:, Z].min() + 0.6 * neck_width)
     ridge = inner_shoulder[inner_shoulder[:, Y] >= np.quantile(inner_shoulder[:, Y], 0.97)]
-    return Shoulders(
+    shoulders = Shoulders(
         neck_base=np.array([centre_x, base_height, centre_z]),
         neck_width_mm=neck_width,
         width_mm=width,
         head_height_mm=head_height,
-        forward_offset_mm=(centre_z + head_z) / 2 - float(np.median(ridge[:, Z])),
+        ridge_offset_mm=float(np.median(ridge[:, Z])) - centre_z,
+    )
+    return shoulders if _has_torso_shape(body, left, shoulders) else None
+
+
+def _has_torso_shape(body: FloatArray, left: _Flare, shoulders: Shoulders) -> bool:
+    """Shoulders slope in a nearly straight line, and are much wider than they are deep."""
+    width = shoulders.width_mm
+    limits = _LIMITS_WITH_HEAD if shoulders.has_whole_head else _LIMITS_WITHOUT_HEAD
+    middle = _select_strip(body, (left.base_reach + left.tip_reach) / 2, 0.03 * width)
+    if len(middle) == 0:
+        return False
+    bulge = middle[:, Y].max() - (left.base_height + left.tip_height) / 2
+    depth_ratio = np.ptp(middle[:, Z]) / width
+    centre = _select_strip(body, shoulders.neck_base[X], width / 2)
+    return bool(
+        abs(bulge) < limits.max_bulge_ratio * width
+        and MIN_SHOULDER_DEPTH_RATIO < depth_ratio < limits.max_shoulder_depth_ratio
+        and np.ptp(centre[:, Z]) < limits.max_body_depth_ratio * width
     )
 
 
-def _get_midrange(values: FloatArray) -> float:
-    return float(values.min() + values.max()) / 2
+def _select_strip(points: FloatArray, centre_x: float, width_mm: float) -> FloatArray:
+    return points[np.abs(points[:, X] - centre_x) < width_mm / 2]

@@ -1,5 +1,8 @@
 """Reads the bare geometry of a source file. Colours, textures and metadata stay behind."""
 
+import codecs
+import io
+import re
 from pathlib import Path
 
 import numpy as np
@@ -47,18 +50,27 @@ def build_stated_transform(options: PreparationOptions) -> FloatArray:
 
 def _read_scene(path: Path) -> trimesh.Scene:
     file_type = parse_file_type(path.name)
-    with path.open("rb") as file:
-        try:
-            # The empty resolver keeps a file from pulling in other files that it names.
-            return trimesh.load_scene(
-                file, file_type, resolver={}, process=False, skip_materials=True
-            )
-        # trimesh's parsers raise whichever built-in error the damage happens to cause.
-        except Exception as error:
-            raise MeshRefusedError(
-                RefusalCause.UNREADABLE_FILE,
-                f"The file is not a readable {file_type.upper()} file ({error}). Export it again.",
-            ) from error
+    content = path.read_bytes().removeprefix(codecs.BOM_UTF8)
+    file = io.BytesIO(_reduce_obj(content) if file_type == "obj" else content)
+    try:
+        # The empty resolver keeps a file from pulling in other files that it names.
+        return trimesh.load_scene(file, file_type, resolver={}, process=False, skip_materials=True)
+    # trimesh's parsers raise whichever built-in error the damage happens to cause.
+    except Exception as error:
+        raise MeshRefusedError(
+            RefusalCause.UNREADABLE_FILE,
+            f"The file is not a readable {file_type.upper()} file ({error}). Export it again.",
+        ) from error
+
+
+def _reduce_obj(content: bytes) -> bytes:
+    """Keep only the positions and faces, in the spacing that trimesh's parser assumes.
+
+    It skips an indented vertex line, which shifts every later index, and spends most of its
+    time on texture coordinates.
+    """
+    statements = re.findall(rb"(?:^|[\r\n])[ \t]*([vf][ \t][^\r\n#]*)", content)
+    return re.sub(rb"/\S*", b"", b"\n".join(statements).replace(b"\t", b" "))
 
 
 def _copy_geometry(geometry: trimesh.Trimesh) -> trimesh.Trimesh:

@@ -46,6 +46,10 @@ def label_components(node_count: int, edges: IndexArray) -> IndexArray:
     return np.asarray(connected_components(graph, directed=False)[1], dtype=np.intp)
 
 
+def get_midrange(values: FloatArray) -> float:
+    return float(values.min() + values.max()) / 2
+
+
 def measure_profile(heights: FloatArray, values: FloatArray) -> tuple[FloatArray, FloatArray]:
     """Return each occupied row's height and largest value, from the top row down."""
     top = heights.max()

@@ -13,8 +13,9 @@ from spalla.meshes.preparation.shoulders import Shoulders
 from spalla.meshes.preparation.surface import FloatArray, X, Y, Z, measure_profile
 
 # The ratios are fractions of the shoulder width.
-OUTER_BOX_RATIOS = np.array([[-0.7, -0.55, -0.5], [0.7, 0.3, 0.7]])
-MIN_HALF_WIDTH_RATIO = 0.6
+OUTER_BOX_RATIOS = np.array([[-0.7, -0.55, -0.33], [0.7, 0.3, 0.7]])
+MAX_ARM_REACH_RATIO = 0.62
+SHOULDER_TIP_RATIO = 0.5
 MIN_LEFT_REACH_RATIO = 0.42
 CELL_SIZE_RATIO = 0.02
 ASYMMETRY_TOLERANCE_CELLS = 4
@@ -23,20 +24,17 @@ MAX_CHEST_STEP_RATIO = 0.12
 CHEST_STEP_ROW_COUNT = 3
 
 
-def find_torso_box(points: FloatArray, shoulders: Shoulders) -> FloatArray:
+def find_torso_box(points: FloatArray, shoulders: Shoulders, chest_top_mm: float) -> FloatArray:
     """Return the lower and upper corner of the box, or refuse if the rest's side is covered."""
     width = shoulders.width_mm
     box = OUTER_BOX_RATIOS * width
-    narrower_reach = min(points[:, X].max(), -points[:, X].min())
-    half_width = max(MIN_HALF_WIDTH_RATIO * width, narrower_reach + CELL_SIZE_RATIO * width)
-
-    left_map = _build_depth_map(points, box, width)
-    right_map = _build_depth_map(points * [-1, 1, 1], box, width)
-    left_reach = min(half_width, _measure_clear_reach(left_map, right_map, width))
-    right_reach = min(half_width, _measure_clear_reach(right_map, left_map, width))
+    left_points, right_points = points, points * [-1, 1, 1]
+    left_reach = _measure_clear_reach(left_points, right_points, box, width)
+    right_reach = _measure_clear_reach(right_points, left_points, box, width)
     if left_reach < MIN_LEFT_REACH_RATIO * width:
         raise _build_refusal("left shoulder")
-    if right_reach < shoulders.neck_width_mm / 2 or _has_step_on_chest(points, width):
+    chest = points[points[:, Y] < chest_top_mm]
+    if right_reach < shoulders.neck_width_mm / 2 or _has_step_on_chest(chest, width):
         raise _build_refusal("chest")
 
     box[:, X] = -right_reach, left_reach
@@ -54,9 +52,16 @@ def _build_depth_map(points: FloatArray, box: FloatArray, width_mm: float) -> Fl
     return depth_map
 
 
-def _measure_clear_reach(depth_map: FloatArray, reference: FloatArray, width_mm: float) -> float:
-    """Return the distance from the midline within which nothing sticks out beyond `reference`."""
+def _measure_clear_reach(
+    points: FloatArray, mirrored: FloatArray, box: FloatArray, width_mm: float
+) -> float:
+    """Return the x up to which nothing on the +X side of `points` sticks out beyond `mirrored`."""
     cell_size = CELL_SIZE_RATIO * width_mm
+    arm_reach = max(MAX_ARM_REACH_RATIO * width_mm, mirrored[:, X].max() + 2 * cell_size)
+    reach: float = SHOULDER_TIP_RATIO * width_mm if points[:, X].max() > arm_reach else box[1, X]
+
+    depth_map = _build_depth_map(points, box, width_mm)
+    reference = _build_depth_map(mirrored, box, width_mm)
     # Carrying each column's maximum downward fills the reference's holes.
     envelope = maximum_filter(
         np.maximum.accumulate(reference, axis=0), size=2 * ASYMMETRY_TOLERANCE_CELLS + 1
@@ -65,13 +70,14 @@ def _measure_clear_reach(depth_map: FloatArray, reference: FloatArray, width_mm:
     # Where the reference was cropped or not scanned, there is nothing to compare with.
     sticks_out &= np.isfinite(reference).any(axis=0)
     if sticks_out.sum() < MIN_OBSTRUCTION_CELL_COUNT:
-        return np.inf
-    return float(sticks_out.any(axis=0).argmax() - ASYMMETRY_TOLERANCE_CELLS) * cell_size
+        return reach
+    innermost_column = int(sticks_out.any(axis=0).argmax())
+    return min(reach, (innermost_column - ASYMMETRY_TOLERANCE_CELLS) * cell_size)
 
 
 def _has_step_on_chest(points: FloatArray, width_mm: float) -> bool:
     """Detect what symmetry cannot: something centred on the chest, such as a child's head."""
-    column = points[(np.abs(points[:, X]) < 0.15 * width_mm) & (points[:, Y] < -0.05 * width_mm)]
+    column = points[np.abs(points[:, X]) < 0.15 * width_mm]
     if len(column) == 0:
         return False
     fronts = np.maximum.accumulate(measure_profile(column[:, Y], column[:, Z])[1]).clip(min=0)
