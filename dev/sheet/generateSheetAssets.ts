@@ -34,7 +34,7 @@ async function exportIllustrations(): Promise<void> {
   const bundle: typeof import('./renderIllustrations') = require(BUNDLE_PATH);
   for (const [name, markup] of bundle.renderIllustrations()) {
     await sharp(Buffer.from(markup), { density: SVG_DENSITY })
-      .png({ compressionLevel: 9 })
+      .png({ palette: true, dither: 0 })
       .toFile(`${SERVER_DIRECTORY}/spalla/sheet/illustrations/${name}.png`);
   }
 }

@@ -1,6 +1,5 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { ConnectionError } from '../api/errors';
 import { getOrderDirectory } from '../domain/order';
 import { getDefaultPaper, type Paper } from '../domain/paper';
@@ -8,6 +7,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { paperChosen, selectChosenPaper } from '../store/preparationSlice';
 import { useOrderId } from './useOrder';
 import { useRuntime } from './useRuntime';
+
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 export interface Sheet {
   paper: Paper;
@@ -43,7 +44,7 @@ export function useSheet(): Sheet {
         url: `${config.apiUrl}/sheet?paper=${paper}`,
         headers: { Authorization: `Bearer ${auth.getToken()}` },
         path,
-        timeoutMs: REQUEST_TIMEOUT_MS,
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
       });
       return path;
     },

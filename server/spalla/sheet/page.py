@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from pathlib import Path
 
+from PIL import Image
 from reportlab.lib.colors import Color, HexColor
 from reportlab.lib.units import mm
-from reportlab.lib.utils import simpleSplit
+from reportlab.lib.utils import ImageReader, simpleSplit
 from reportlab.pdfgen.canvas import Canvas
 
 AREA_WIDTH_MM = 180
@@ -76,8 +77,10 @@ class Page:
 
     def draw_illustration(self, name: str, box: Box, background: Color) -> None:
         self.draw_panel(box, background, radius=3.5)
+        # ReportLab ignores the transparency of a palette image.
+        image = Image.open(ILLUSTRATION_DIRECTORY / f"{name}.png").convert("RGBA")
         self.canvas.drawImage(
-            str(ILLUSTRATION_DIRECTORY / f"{name}.png"),
+            ImageReader(image),
             *_convert_to_points(box),
             mask="auto",
             preserveAspectRatio=True,

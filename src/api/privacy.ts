@@ -1,0 +1,88 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { DeletionRequest, StoredData } from '../domain/storedData';
+import type { ApiClient } from './client';
+import { getErrorCode } from './errors';
+import { getOrderScopeKey } from './orderQuery';
+import { PERSISTED_QUERY_META } from './queryClient';
+
+/** Keeps an open request's status current when the WebSocket is unavailable. */
+const DELETION_POLL_INTERVAL_MS = 15_000;
+
+function getOrderParams(orderId: string): { path: { order_id: string } } {
+  return { path: { order_id: orderId } };
+}
+
+async function fetchDeletion(
+  api: ApiClient,
+  orderId: string
+): Promise<DeletionRequest | null> {
+  try {
+    const { data } = await api.send((client, init) =>
+      client.GET('/orders/{order_id}/deletion', {
+        ...init,
+        params: getOrderParams(orderId),
+      })
+    );
+    return data;
+  } catch (error) {
+    if (getErrorCode(error) === 'not_found') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export function getStoredDataQueryKey(orderId: string): readonly string[] {
+  return [...getOrderScopeKey(orderId), 'storedData'];
+}
+
+export function createStoredDataQuery(
+  api: ApiClient,
+  orderId: string
+): UseQueryOptions<StoredData> {
+  return {
+    queryKey: getStoredDataQueryKey(orderId),
+    meta: PERSISTED_QUERY_META,
+    queryFn: async () => {
+      const [{ data }, deletion] = await Promise.all([
+        api.send((client, init) =>
+          client.GET('/orders/{order_id}/stored-items', {
+            ...init,
+            params: getOrderParams(orderId),
+          })
+        ),
+        fetchDeletion(api, orderId),
+      ]);
+      return { ...data, deletion };
+    },
+    refetchInterval({ state }) {
+      const deletion = state.data?.deletion;
+      return deletion && deletion.status !== 'completed'
+        ? DELETION_POLL_INTERVAL_MS
+        : false;
+    },
+  };
+}
+
+export async function requestDeletion(
+  api: ApiClient,
+  orderId: string
+): Promise<DeletionRequest> {
+  const { data } = await api.send((client, init) =>
+    client.POST('/orders/{order_id}/deletion', {
+      ...init,
+      params: getOrderParams(orderId),
+    })
+  );
+  return data;
+}
+
+/** Frees the order's code for another device, and revokes this device's token. */
+export async function releaseDevice(api: ApiClient, orderId: string): Promise<void> {
+  await api.send((client, init) =>
+    client.DELETE('/orders/{order_id}/device', {
+      ...init,
+      params: getOrderParams(orderId),
+    })
+  );
+}
