@@ -16,7 +16,6 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
 
-import aiofiles
 from aiofiles.threadpool.binary import AsyncFileIO
 
 FENCING_TOKEN_BYTES = 16
@@ -146,13 +145,15 @@ class StagedUpload:
     @asynccontextmanager
     async def open_writer(self, offset: int) -> AsyncIterator[ChunkWriter]:
         """Become the upload's only writer, or raise `NotWriterError` if `offset` is stale."""
-        with self.lock_path.open("r+b", buffering=0) as lock_file:
-            async with aiofiles.open(
-                self.data_path, "ab", buffering=0, opener=_open_existing_file
-            ) as data_file:
-                writer = ChunkWriter(data_file, lock_file.fileno())
-                await writer.claim_file(offset)
-                yield writer
+        # Opening and closing cost less than handing them to a thread; only writes are handed over.
+        with (
+            self.lock_path.open("r+b", buffering=0) as lock_file,
+            open(self.data_path, "ab", buffering=0, opener=_open_existing_file) as data_file,
+        ):
+            async_file = AsyncFileIO(data_file, asyncio.get_running_loop(), executor=None)
+            writer = ChunkWriter(async_file, lock_file.fileno())
+            await writer.claim_file(offset)
+            yield writer
 
 
 def _open_existing_file(path: str, flags: int) -> int:
