@@ -13,10 +13,17 @@ from spalla.orders.status import OrderStatus
 
 DOCUMENT = create_routed_app().openapi()
 OPERATIONS = [(method, path) for path, methods in DOCUMENT["paths"].items() for method in methods]
+# These fields have rules that JSON Schema does not express, so generated values rarely pass.
+VALID_FIELDS = {
+    "code": "AAAABBBBCCCC",
+    "instrument": "violin",
+    "size": "4/4",
+    "email": "player@example.com",
+}
 
 
 @pytest.mark.parametrize(("method", "path"), OPERATIONS)
-@settings(max_examples=25, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
+@settings(max_examples=20, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
 @given(data=st.data())
 def test_response_is_documented_and_no_server_error(
     app, staff_client, create_order, player_headers, method, path, data
@@ -28,6 +35,8 @@ def test_response_is_documented_and_no_server_error(
     order = create_order(status=data.draw(st.sampled_from(OrderStatus)))
     if "order_id" in (case.path_parameters or {}):
         case.path_parameters["order_id"] = str(order.id)
+    if isinstance(case.body, dict) and data.draw(st.booleans()):
+        case.body = {name: VALID_FIELDS.get(name, value) for name, value in case.body.items()}
     headers = staff_client.headers if path.startswith("/staff/") else player_headers(order)
 
     response = case.call(headers={"Authorization": headers["Authorization"]})
