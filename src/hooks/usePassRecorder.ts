@@ -105,7 +105,9 @@ export function usePassRecorder(
       }
     } catch (error) {
       guidance.endPass();
-      attempt.lossReason ??= await diagnoseFailure(error);
+      const diagnosis = attempt.lossReason ?? (await diagnoseFailure(error));
+      // An interruption can be reported just after the failure that it caused.
+      attempt.lossReason ??= diagnosis;
     }
 
     const reason = attempt.lossReason;

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Rect } from 'react-native-svg';
@@ -79,7 +79,7 @@ function PlayerFromAbove(): ReactElement {
 }
 
 /** A plan of the arc that fills as it is walked. The readout beside it gives the figure. */
-export const ArcDial = memo(function ArcDial(props: ArcDialProps): ReactElement {
+export function ArcDial(props: ArcDialProps): ReactElement {
   const { passNumber, position } = props;
   const geometry = GEOMETRIES[useIsCompactScreen() ? 'compact' : 'regular'];
   const height = locateOnDial(0.5, passNumber, geometry).y + MARKER_DIAMETER;
@@ -111,7 +111,7 @@ export const ArcDial = memo(function ArcDial(props: ArcDialProps): ReactElement 
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center' },

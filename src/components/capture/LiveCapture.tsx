@@ -20,8 +20,8 @@ import { CameraLayout } from './CameraLayout';
 import { CuePill, getCueColor } from './CuePill';
 import { LeaveScanDialog } from './LeaveScanDialog';
 import { LowStorageSheet } from './LowStorageSheet';
-import { FirstPassNotice, PassLossNotice } from './PassNotices';
 import { RecordingPanel, WALK_INSTRUCTIONS } from './RecordingPanel';
+import { SetupNotice } from './SetupNotice';
 import { RETURN_PROMPT, SetupPanel } from './SetupPanel';
 import { ShoulderRings } from './ShoulderRings';
 
@@ -74,9 +74,15 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
   }, [instruction, speak]);
 
   const isRecording = phase === 'recording' || phase === 'stopping';
-  const firstPass = session.passes[1];
+  const cue = isInterrupted ? null : status.cue;
   const elapsedTime = formatClock(status.readout?.elapsedS ?? 0);
-  const cueColor = getCueColor(status.cue);
+  const cueColor = getCueColor(cue);
+
+  function redoFirstPass(): void {
+    if (phase === 'idle') {
+      void dispatch(discardPasses(session.orderId, [1]));
+    }
+  }
 
   return (
     <>
@@ -98,20 +104,17 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
           </>
         }
         banner={
-          <>
-            {!isRecording && loss && (
-              <PassLossNotice passNumber={passNumber} loss={loss} />
-            )}
-            {!isRecording && !loss && firstPass && (
-              <FirstPassNotice
-                pass={firstPass}
-                onRedo={() =>
-                  phase === 'idle' && dispatch(discardPasses(session.orderId, [1]))
-                }
-              />
-            )}
-            {status.cue && !isInterrupted && <CuePill cue={status.cue} />}
-          </>
+          isRecording ? (
+            cue && <CuePill cue={cue} />
+          ) : (
+            <SetupNotice
+              passNumber={passNumber}
+              firstPass={session.passes[1]}
+              loss={loss}
+              cue={cue}
+              onRedoFirstPass={redoFirstPass}
+            />
+          )
         }
       >
         {isRecording ? (

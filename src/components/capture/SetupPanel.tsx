@@ -1,13 +1,15 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GuidanceStatus } from '../../capture/guidanceStatus';
 import type { PassNumber } from '../../domain/scanSession';
-import { radii, spacing } from '../../theme';
+import { overlayColors, radii, spacing } from '../../theme';
 import { Button, Icon, Text } from '../ui';
 import { PANEL_FILLS, useIsCompactScreen } from './panelStyles';
+
+const CHECK_MARK_SIZE = 18;
 
 export const RETURN_PROMPT = 'Now come back along the same arc';
 
@@ -46,12 +48,13 @@ function CheckTile({ label, isMet }: { label: string; isMet: boolean }): ReactEl
       aria-label={`${label}: ${isMet ? 'good' : 'not yet'}`}
       style={[styles.check, isCompact && styles.compactCheck]}
     >
-      <Icon
-        glyph={isMet ? CircleCheck : CircleDashed}
-        color={isMet ? 'success' : 'textSecondary'}
-        size={18}
-        strokeWidth={2.6}
-      />
+      {isMet ? (
+        <View style={styles.checkMark}>
+          <Icon glyph={Check} color="background" size={12} strokeWidth={4} />
+        </View>
+      ) : (
+        <Icon glyph={CircleDashed} color="textSecondary" size={CHECK_MARK_SIZE} />
+      )}
       <Text
         variant={isCompact ? 'overlayCaption' : 'overlayLabel'}
         color={isMet ? 'text' : 'textSecondary'}
@@ -70,7 +73,7 @@ export function SetupPanel(props: SetupPanelProps): ReactElement {
   return (
     <>
       <View style={styles.text}>
-        <Text variant={isCompact ? 'overlayLabel' : 'overlayHeading'} role="heading">
+        <Text variant={isCompact ? 'overlayLabel' : 'button'} role="heading">
           {unavailableReason ?? getHeading(props)}
         </Text>
         <Text variant="overlayCaption" color="textSecondary">
@@ -84,7 +87,7 @@ export function SetupPanel(props: SetupPanelProps): ReactElement {
       </View>
       <Button
         label={`Start pass ${passNumber}`}
-        icon={CircleDot}
+        icon={Video}
         isDisabled={!isAvailable || !status.hasBoard}
         isBusy={isStarting}
         onPress={onStart}
@@ -106,6 +109,14 @@ const styles = StyleSheet.create({
     minHeight: 40,
     borderRadius: radii.sm,
     backgroundColor: PANEL_FILLS.tile,
+  },
+  checkMark: {
+    width: CHECK_MARK_SIZE,
+    height: CHECK_MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: overlayColors.good,
   },
   compactCheck: { minHeight: 30, gap: spacing.xs },
   compactButton: { minHeight: 50 },

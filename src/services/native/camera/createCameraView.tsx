@@ -5,6 +5,7 @@ import {
   Camera,
   type CameraDevice,
   type CameraRef,
+  CommonDynamicRanges,
   CommonResolutions,
   type Constraint,
   useFrameOutput,
@@ -23,9 +24,7 @@ const CONSTRAINTS: Constraint[] = [
   { fps: 30 },
   { videoStabilizationMode: 'off' },
   { previewStabilizationMode: 'off' },
-  {
-    videoDynamicRange: { bitDepth: 'sdr-8-bit', colorSpace: 'srgb', colorRange: 'full' },
-  },
+  { videoDynamicRange: CommonDynamicRanges.ANY_SDR },
 ];
 
 /** The adjustment rebuilds the quaternion, whose raw axes differ between the platforms. */
@@ -89,7 +88,10 @@ export function createCameraView(
         resizeMode="cover"
         allowHapticsAndSystemSoundsPlayback
         onStarted={() => onInterruptionChange(false)}
-        onInterruptionStarted={() => onInterruptionChange(true)}
+        onInterruptionStarted={(reason) =>
+          // The screen learns of backgrounding from AppState, and words it differently.
+          onInterruptionChange(reason !== 'video-device-not-available-in-background')
+        }
         onInterruptionEnded={() => onInterruptionChange(false)}
         onError={onError}
       />

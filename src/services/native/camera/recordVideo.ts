@@ -10,8 +10,8 @@ function runRecorder(
     let stoppedDurationS: number | null = null;
 
     function stopRecorder(): void {
-      // The recorder resets its duration when it stops.
-      stoppedDurationS = recorder.recordedDuration;
+      // The recorder resets its duration when it stops. iOS gives NaN before the first frame.
+      stoppedDurationS = recorder.recordedDuration || 0;
       recorder.stopRecording().catch(reject);
     }
 

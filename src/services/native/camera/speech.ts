@@ -8,5 +8,7 @@ export const speech: Speech = {
     // A separate audio session lets iOS duck music and handle calls by itself.
     speak(text, { language: 'en-GB', useApplicationAudioSession: false });
   },
-  stop: () => void stop(),
+  stop() {
+    void stop();
+  },
 };

@@ -1,7 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Footprints from 'lucide-react-native/icons/footprints';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Cue } from '../../capture/cues';
 import { formatClock } from '../../domain/format';
 import {
   getPassFaults,
@@ -13,7 +15,8 @@ import type { PassNumber, RecordedPass } from '../../domain/scanSession';
 import type { PassLoss, PassLossReason } from '../../hooks/usePassRecorder';
 import { spacing } from '../../theme';
 import { ContactSupportButton } from '../ContactSupportButton';
-import { Button, Icon, Text, useAnnouncement } from '../ui';
+import { Button, Icon, type IconGlyph, Text, useAnnouncement } from '../ui';
+import { CuePill } from './CuePill';
 import { panelStyles } from './panelStyles';
 
 const LOSS_MESSAGES: Record<PassLossReason, string> = {
@@ -51,46 +54,62 @@ function WarningCard({ title, message, action }: WarningCardProps): ReactElement
   );
 }
 
-/** Says why a pass was not kept, and offers support from the second loss in a row. */
-export function PassLossNotice({
-  passNumber,
-  loss,
-}: {
-  passNumber: PassNumber;
-  loss: PassLoss;
-}): ReactElement {
+function InfoPill({ icon, text }: { icon: IconGlyph; text: string }): ReactElement {
   return (
-    <WarningCard
-      title={`Please film pass ${passNumber} again`}
-      message={LOSS_MESSAGES[loss.reason]}
-      action={loss.count >= 2 && <ContactSupportButton topic="Recording a pass" />}
-    />
+    <View style={[panelStyles.pill, styles.pill]}>
+      <Icon glyph={icon} color="success" size={20} />
+      <Text variant="overlayLabel" style={styles.pillText}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
-/** Reports on pass 1 while the player is still in position and it is quick to redo. */
-export function FirstPassNotice({
-  pass,
-  onRedo,
-}: {
-  pass: RecordedPass;
-  onRedo(): void;
-}): ReactElement {
-  const [fault] = getPassFaults(pass);
+interface SetupNoticeProps {
+  passNumber: PassNumber;
+  firstPass: RecordedPass | null;
+  loss: PassLoss | null;
+  cue: Cue | null;
+  onRedoFirstPass(): void;
+}
+
+/** The one message above the picture before a pass: the most pressing that applies. */
+export function SetupNotice({
+  passNumber,
+  firstPass,
+  loss,
+  cue,
+  onRedoFirstPass,
+}: SetupNoticeProps): ReactElement {
+  const [fault] = firstPass ? getPassFaults(firstPass) : [];
+  if (loss) {
+    return (
+      <WarningCard
+        title={`Please film pass ${passNumber} again`}
+        message={LOSS_MESSAGES[loss.reason]}
+        action={loss.count >= 2 && <ContactSupportButton topic="Recording a pass" />}
+      />
+    );
+  }
   if (fault) {
     return (
       <WarningCard
         title="Pass 1 can’t be sent"
         message={FAULT_MESSAGES[fault]}
-        action={<Button label="Redo pass 1" variant="link" onPress={onRedo} />}
+        action={<Button label="Redo pass 1" variant="link" onPress={onRedoFirstPass} />}
       />
     );
   }
-  return (
-    <View style={[panelStyles.pill, styles.savedPill]}>
-      <Icon glyph={CircleCheck} color="success" size={20} />
-      <Text variant="overlayLabel">Pass 1 saved · {formatClock(pass.durationS)}</Text>
-    </View>
+  if (cue) {
+    return <CuePill cue={cue} />;
+  }
+  return firstPass ? (
+    <InfoPill
+      icon={CircleCheck}
+      text={`Pass 1 saved · ${formatClock(firstPass.durationS)}`}
+    />
+  ) : (
+    <InfoPill icon={Footprints} text="Start on the book’s side" />
   );
 }
 
@@ -98,5 +117,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, paddingHorizontal: spacing.md },
   cardText: { flex: 1 },
   action: { alignItems: 'flex-start', marginTop: -6, marginBottom: -10 },
-  savedPill: { alignSelf: 'center' },
+  pill: { alignSelf: 'center', maxWidth: '100%' },
+  pillText: { flexShrink: 1 },
 });
