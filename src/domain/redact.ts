@@ -4,10 +4,9 @@ const SENSITIVE_PATTERNS = [
   // Bearer credentials and JSON Web Tokens.
   /Bearer\s+\S+/gi,
   /eyJ[\w-]+\.[\w-]+\.[\w-]*/g,
-  // URLs, absolute paths, and relative paths of media files.
-  /\b[a-z]+:\/\/\S+/gi,
-  /(?:\/[\w.@%-]+){2,}/g,
-  /[\w./[\]-]+\.(?:mp4|mov|glb)\b/gi,
+  // URLs, paths and the names of media files.
+  /\S*\/\S*/g,
+  /\S+\.(?:mp4|mov|glb)\b/gi,
   // Email addresses and UUIDs, which identify orders, sessions and devices.
   /[\w.+-]+@[\w-]+\.[\w.-]+/g,
   /\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/gi,

@@ -14,6 +14,8 @@ jest.mock('@sentry/react-native', () => {
         ...options,
         transport,
         enableNative: false,
+        // Outside Hermes the SDK replaces the global Promise, which stalls Jest.
+        patchGlobalPromise: false,
         // The debug-only symbolicator would call Metro.
         integrations: (defaults) =>
           options
