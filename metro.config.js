@@ -3,6 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('tflite');
-config.resolver.blockList.push(/[\\/]\.venv[\\/]/);
+config.resolver.blockList.push(/[\\/](\.venv|artifacts)[\\/]/);
 
 module.exports = config;
