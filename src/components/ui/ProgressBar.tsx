@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { type ColorName, createStylesHook, radii, spacing, useColors } from '../../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   /** Read by screen readers. */
   label: string;
+  color?: ColorName;
 }
 
-export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  fraction,
+  label,
+  color = 'primary',
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
+  const backgroundColor = useColors()[color];
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -22,7 +28,7 @@ export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );
 }
@@ -34,5 +40,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.muted,
   },
-  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
+  fill: { height: '100%', borderRadius: radii.pill },
 }));
