@@ -58,6 +58,7 @@ export function UnlockScreen(): ReactElement {
   );
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
+  const [fieldOffsetY, setFieldOffsetY] = useState(0);
 
   if (lockoutRemainingS > 0) {
     return <LockoutView remainingS={lockoutRemainingS} />;
@@ -67,12 +68,17 @@ export function UnlockScreen(): ReactElement {
   const isRetry = failure !== null && RETRYABLE_FAILURES.includes(failure.kind);
   const isSupportOffered = failure !== null && failure.kind !== 'offline';
 
+  /** Brings the field and the notice below it into view when space is short. */
+  function revealField(): void {
+    if (notice || isKeyboardVisible) {
+      scrollViewRef.current?.scrollTo({ y: fieldOffsetY - spacing.md });
+    }
+  }
+
   return (
     <Screen
       scrollViewRef={scrollViewRef}
-      onContentSizeChange={() =>
-        (notice || isKeyboardVisible) && scrollViewRef.current?.scrollToEnd()
-      }
+      onContentSizeChange={revealField}
       footer={
         <>
           <Button
@@ -100,12 +106,14 @@ export function UnlockScreen(): ReactElement {
         </Text>
         <Text color="textSecondary">12 characters, from your order email.</Text>
       </View>
-      <CodeField
-        input={input}
-        hasError={notice?.tone === 'danger'}
-        isReadOnly={isSubmitting}
-        onSubmit={submit}
-      />
+      <View onLayout={({ nativeEvent }) => setFieldOffsetY(nativeEvent.layout.y)}>
+        <CodeField
+          input={input}
+          hasError={notice?.tone === 'danger'}
+          isReadOnly={isSubmitting}
+          onSubmit={submit}
+        />
+      </View>
       <CodeToolbar input={input} isDisabled={isSubmitting} />
       {notice && <Notice isAlert {...notice} />}
       <LostCodeSheet isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />

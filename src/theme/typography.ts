@@ -25,7 +25,7 @@ export const typography = {
   }),
   title: defineVariant(32, 38, 1.2, { fontWeight: '700', letterSpacing: -0.7 }),
   stateTitle: defineVariant(28, 34, 1.25, { fontWeight: '700', letterSpacing: -0.5 }),
-  heading: defineVariant(22, 28, 1.5, { fontWeight: '700', letterSpacing: -0.3 }),
+  heading: defineVariant(22, 28, 1.65, { fontWeight: '700', letterSpacing: -0.3 }),
   button: defineVariant(19, 24, 1.4, { fontWeight: '600' }),
   buttonSmall: defineVariant(17.5, 24, 1.4, { fontWeight: '600' }),
   body: defineVariant(17, 24, 2),

@@ -54,6 +54,6 @@ export function OrderSummaryCard({
 const styles = StyleSheet.create({
   card: { gap: 14, overflow: 'hidden' },
   violin: { position: 'absolute', top: 0, right: spacing.sm },
-  identity: { gap: spacing.sm, minHeight: 110, marginRight: 84 },
+  identity: { gap: spacing.sm, minHeight: 110, marginRight: 92 },
   summary: { gap: 2 },
 });

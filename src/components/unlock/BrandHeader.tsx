@@ -6,11 +6,17 @@ import { Violin } from '../illustrations/Violin';
 import { Text } from '../ui';
 
 const SOUND_RING_RADII = [64, 104, 144, 184];
-const SHORT_SCREEN_HEIGHT = 700;
+// Below these window heights, the header would push the code field out of view.
+const MIN_HEIGHT_FOR_FULL_HEADER = 700;
+const MIN_HEIGHT_FOR_HEADER = 600;
 
-export function BrandHeader({ isCompact }: { isCompact: boolean }): ReactElement {
+export function BrandHeader({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const gradientId = useId();
-  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height } = useWindowDimensions();
+  if (height < MIN_HEIGHT_FOR_HEADER) {
+    return null;
+  }
+  const isScreenShort = height < MIN_HEIGHT_FOR_FULL_HEADER;
   return (
     <View style={[styles.header, (isCompact || isScreenShort) && styles.compactHeader]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
