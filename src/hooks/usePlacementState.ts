@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { getOrderScopeKey } from '../api/orderQuery';
 import { createModelQuery, createPlacementQuery } from '../api/placement';
 import type { ShoulderScene } from '../components/placement/scene/ShoulderScene';
 import type { Order } from '../domain/order';
@@ -20,7 +21,7 @@ export interface PlacementState {
 
 /** Loads the order's 3D shape and its stored placement. */
 export function usePlacementState(order: Order): PlacementState {
-  const { api } = useRuntime();
+  const { api, queryClient } = useRuntime();
   const modelQuery = useQuery(createModelQuery(api, order.id));
   const placementQuery = useQuery(createPlacementQuery(api, order.id));
   const model = modelQuery.data;
@@ -52,8 +53,7 @@ export function usePlacementState(order: Order): PlacementState {
   }
 
   function refetch(): void {
-    void modelQuery.refetch();
-    void placementQuery.refetch();
+    void queryClient.invalidateQueries({ queryKey: getOrderScopeKey(order.id) });
     if (sceneQuery.isError) {
       void sceneQuery.refetch();
     }

@@ -12,7 +12,7 @@ import { Slider } from './Slider';
 interface AngleControlProps {
   name: AngleName;
   angleDeg: number;
-  onChange(name: AngleName, angleDeg: number): void;
+  onChange(angleDeg: number): void;
 }
 
 export function AngleControl({
@@ -25,7 +25,7 @@ export function AngleControl({
   const valueText = formatAngle(name, angleDeg);
 
   function stepBy(changeDeg: number): void {
-    onChange(name, angleDeg + changeDeg);
+    onChange(angleDeg + changeDeg);
     AccessibilityInfo.announceForAccessibility(formatAngle(name, angleDeg + changeDeg));
   }
 
@@ -45,7 +45,7 @@ export function AngleControl({
           value={angleDeg}
           minimum={minimum}
           maximum={maximum}
-          onChange={(value) => onChange(name, value)}
+          onChange={onChange}
         />
         <IconButton
           icon={Plus}

@@ -5,6 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { isSameAnchor, type Placement } from '../../domain/placement/pose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlacementDraft } from '../../hooks/usePlacementDraft';
@@ -32,8 +33,16 @@ export function PlacementEditor({
 }: PlacementEditorProps): ReactElement {
   const draft = usePlacementDraft(meshId, reopenedPlacement, scene.suggestedPose);
   const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { pose } = draft;
+
+  function changeTilt(angleDeg: number): void {
+    draft.setAngle('tiltDeg', angleDeg);
+    if (!isMotionReduced) {
+      scene.cameraController.previewTilt();
+    }
+  }
 
   function openDialog(): void {
     // With a stored draft, a mesh that is republished meanwhile is reported as a reset.
@@ -83,9 +92,9 @@ export function PlacementEditor({
         <AngleControl
           name="rotationDeg"
           angleDeg={pose.rotationDeg}
-          onChange={draft.setAngle}
+          onChange={(angleDeg) => draft.setAngle('rotationDeg', angleDeg)}
         />
-        <AngleControl name="tiltDeg" angleDeg={pose.tiltDeg} onChange={draft.setAngle} />
+        <AngleControl name="tiltDeg" angleDeg={pose.tiltDeg} onChange={changeTilt} />
       </Card>
       <Card style={styles.controls}>
         <NudgeControl scene={scene} onMove={draft.setAnchor} />

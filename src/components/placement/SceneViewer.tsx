@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, type ReactNode, Suspense, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { RestPose } from '../../domain/placement/pose';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import type { PlacementDraftControls } from '../../hooks/usePlacementDraft';
@@ -33,6 +34,7 @@ export function SceneViewer({
   const { SceneCanvas } = useServices();
   const gesture = useSceneGestures(scene, draft);
   const isAppActive = useIsAppActive();
+  const isMotionReduced = useReducedMotion();
 
   // A phone may discard the drawn frame in the background, so returning draws it again.
   useEffect(() => {
@@ -43,7 +45,7 @@ export function SceneViewer({
   useEffect(() => () => scene.detachCanvas(), [scene]);
 
   function reset(): void {
-    scene.updateCamera((camera) => camera.resetView());
+    scene.cameraController.reset({ isAnimated: !isMotionReduced });
     draft?.setPose(scene.suggestedPose);
   }
 
@@ -57,9 +59,7 @@ export function SceneViewer({
           collapsable={false}
           style={StyleSheet.absoluteFill}
           onLayout={({ nativeEvent: { layout } }) =>
-            scene.updateCamera((camera) =>
-              camera.setViewport(layout.width, layout.height)
-            )
+            scene.cameraController.setViewport(layout.width, layout.height)
           }
         >
           <View style={styles.canvas}>

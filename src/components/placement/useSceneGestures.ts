@@ -48,12 +48,13 @@ export function useSceneGestures(
     .onStart(() => {
       if (state.grabOffset) {
         playHaptic('selection');
+        scene.cameraController.stop();
         scene.setDragging(true);
       }
     })
     .onChange(({ x, y, changeX, changeY }) => {
       if (!state.grabOffset) {
-        scene.updateCamera((camera) => camera.orbitBy(changeX, changeY));
+        scene.cameraController.orbitBy(changeX, changeY);
         return;
       }
       const move = scene.dragRest({
@@ -76,9 +77,7 @@ export function useSceneGestures(
   const pinch = Gesture.Pinch()
     .withTestId('scene-pinch')
     .runOnJS(true)
-    .onChange(({ scaleChange }) =>
-      scene.updateCamera((camera) => camera.zoomBy(scaleChange))
-    );
+    .onChange(({ scaleChange }) => scene.cameraController.zoomBy(scaleChange));
 
   const twist = Gesture.Rotation()
     .withTestId('scene-twist')

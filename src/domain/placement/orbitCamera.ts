@@ -12,10 +12,12 @@ import type { Shoulder } from './shoulder';
 const FIELD_OF_VIEW_DEG = 24;
 /** The visible width and height at zoom 1, and the target, as fractions of the shoulder's width. */
 const FRAMED_SIZE = 1.5;
-const TARGET_OFFSET = new Vector3(0, 0.07, -0.12);
+const TARGET_OFFSET = new Vector3(0.04, 0.03, -0.12);
+
+export const INITIAL_VIEW = { azimuthDeg: 0, elevationDeg: 24, magnification: 1 };
+export type OrbitView = typeof INITIAL_VIEW;
 
 /** The limits keep the open back and the open underside of a scan out of view. */
-const INITIAL_VIEW = { azimuthDeg: 14, elevationDeg: 27, magnification: 1 };
 const AZIMUTH_RANGE_DEG = [-50, 80] as const;
 const ELEVATION_RANGE_DEG = [-5, 70] as const;
 const MAGNIFICATION_RANGE = [0.75, 2.5] as const;
@@ -39,18 +41,18 @@ export class OrbitCamera extends PerspectiveCamera {
     this.framedSizeMm = FRAMED_SIZE * widthMm;
     this.target = new Vector3(region.center.x, region.center.y, suggestedAnchor.anchorZ);
     this.target.addScaledVector(TARGET_OFFSET, widthMm);
-    this.applyView();
+    this.setView({});
   }
 
   setViewport(width: number, height: number): void {
     this.viewportSize.set(width, height);
-    this.applyView();
+    this.setView({});
   }
 
   /** Turns the body with a finger that moved by this many points. */
   orbitBy(changeX: number, changeY: number): void {
     const { azimuthDeg, elevationDeg } = this.orbitView;
-    this.applyView({
+    this.setView({
       azimuthDeg: clamp(azimuthDeg - changeX * ORBIT_DEG_PER_POINT, ...AZIMUTH_RANGE_DEG),
       elevationDeg: clamp(
         elevationDeg + changeY * ORBIT_DEG_PER_POINT,
@@ -60,13 +62,13 @@ export class OrbitCamera extends PerspectiveCamera {
   }
 
   zoomBy(factor: number): void {
-    this.applyView({
+    this.setView({
       magnification: clamp(this.orbitView.magnification * factor, ...MAGNIFICATION_RANGE),
     });
   }
 
-  resetView(): void {
-    this.applyView(INITIAL_VIEW);
+  getView(): OrbitView {
+    return this.orbitView;
   }
 
   createRay({ x, y }: ScreenPoint): Ray {
@@ -83,7 +85,7 @@ export class OrbitCamera extends PerspectiveCamera {
     return new Vector2((x + 1) / 2, (1 - y) / 2).multiply(this.viewportSize);
   }
 
-  private applyView(changes: Partial<typeof INITIAL_VIEW> = {}): void {
+  setView(changes: Partial<OrbitView>): void {
     this.orbitView = { ...this.orbitView, ...changes };
     const { azimuthDeg, elevationDeg, magnification } = this.orbitView;
     this.aspect = this.viewportSize.x / this.viewportSize.y;

@@ -10,10 +10,10 @@ import type { RestPath } from './restPath';
 import type { RestSize } from './restSize';
 
 const END_SEGMENT_COUNT = 6;
-const MIDDLE_SEGMENT_COUNT = 20;
-const BEVEL_PER_WIDTH = 0.07;
+const MIDDLE_SEGMENT_COUNT = 14;
+const BEVEL_PER_WIDTH = 0.09;
 /** The walls reach this far into the body, so that they meet the skin exactly. */
-const WALL_DEPTH_PER_WIDTH = 0.6;
+const WALL_DEPTH_PER_WIDTH = 0.8;
 
 /** One side of a cross-section from the wall's foot to the top, as angles on the bevel. */
 const PROFILE = [0, 0, Math.PI / 4, Math.PI / 2].map((angle, index) => ({

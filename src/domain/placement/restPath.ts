@@ -4,6 +4,8 @@ import type { RestSize } from './restSize';
 import type { Surface } from './surface';
 
 const STEPS_PER_HALF = 5;
+/** A rest is stiff: it bridges a hollow, and curves only gently over the shoulder's top. */
+const MAX_DESCENT_PER_STEP = 0.25;
 export const PATH_POINT_COUNT = 2 * STEPS_PER_HALF + 1;
 
 /** Two lines along the rest, from its chest end to its shoulder end, in the plane of U and N. */
@@ -45,7 +47,9 @@ function traceHalf(
     up.crossVectors(heading, frame.widthAxis).multiplyScalar(direction);
     const ahead = point.clone().addScaledVector(heading, stepMm);
     const heightMm = measureSkinHeight(surface, ahead, up, 2 * stepMm) ?? 0;
-    heading.addScaledVector(up, heightMm / stepMm).normalize();
+    heading
+      .addScaledVector(up, Math.max(heightMm / stepMm, -MAX_DESCENT_PER_STEP))
+      .normalize();
     point = point.clone().addScaledVector(heading, stepMm);
     points.push(point);
   }
@@ -60,6 +64,20 @@ function smoothPoints(points: Vector3[]): Vector3[] {
   });
 }
 
+/** Smooths `points`, then lifts the line over ridges such as the collarbone that it cut through. */
+function smoothAbove(points: Vector3[], ups: Vector3[]): Vector3[] {
+  const smoothed = smoothPoints(smoothPoints(points));
+  const depthsMm = points.map((point, index) =>
+    point.clone().sub(smoothed[index]!).dot(ups[index]!)
+  );
+  return smoothPoints(
+    smoothed.map((point, index) => {
+      const liftMm = Math.max(0, ...depthsMm.slice(Math.max(index - 1, 0), index + 2));
+      return point.clone().addScaledVector(ups[index]!, liftMm);
+    })
+  );
+}
+
 export function traceRestPath(
   surface: Surface,
   frame: RestFrame,
@@ -72,15 +90,19 @@ export function traceRestPath(
     ...traceHalf(surface, frame, stepMm, 1),
   ];
 
+  const ups = skinPoints.map((point, index) =>
+    new Vector3()
+      .subVectors(skinPoints[index + 1] ?? point, skinPoints[index - 1] ?? point)
+      .cross(frame.widthAxis)
+      .normalize()
+  );
   const raisedPoints = skinPoints.map((point, index) => {
-    const previous = skinPoints[index - 1] ?? point;
-    const next = skinPoints[index + 1] ?? point;
-    const up = next.clone().sub(previous).cross(frame.widthAxis).normalize();
+    const up = ups[index]!;
     const edgeHeightsMm = [-widthMm / 2, widthMm / 2].map((offsetMm) => {
       const edge = point.clone().addScaledVector(frame.widthAxis, offsetMm);
       return measureSkinHeight(surface, edge, up, widthMm) ?? 0;
     });
     return point.clone().addScaledVector(up, Math.max(0, ...edgeHeightsMm));
   });
-  return { skinPoints, clearancePoints: smoothPoints(smoothPoints(raisedPoints)) };
+  return { skinPoints, clearancePoints: smoothAbove(raisedPoints, ups) };
 }

@@ -22,8 +22,8 @@ const VIOLIN_LOWER_BOUT_MM: Record<string, number> = {
 const VIOLA_LOWER_BOUT_PER_BODY_LENGTH = 0.58;
 const MM_PER_INCH = 25.4;
 
-const WIDTH_PER_LENGTH = 0.2;
-const THICKNESS_PER_LENGTH = 0.03;
+const WIDTH_PER_LENGTH = 0.19;
+const THICKNESS_PER_LENGTH = 0.04;
 
 /** The size drawn on screen: a rest spans the instrument's lower bout. */
 export function getRestSize({

@@ -6,9 +6,9 @@ import { Surface } from './surface';
 // Proportions are fractions of the shoulder's width, so they hold for any size of player.
 const SHOULDER_LINE_X = 0.5;
 const SHOULDER_LINE_BAND = 0.04;
-const REGION_CENTER_X = 0.38;
-const REGION_CENTER_BELOW_SHOULDER_LINE = 0.25;
-const REGION_RADII = new Vector2(0.17, 0.13);
+const REGION_CENTER_X = 0.34;
+const REGION_CENTER_BELOW_SHOULDER_LINE = 0.23;
+const REGION_RADII = new Vector2(0.16, 0.12);
 /** All that a rest can touch. Indexing only this part more than halves the loading time. */
 const REACHABLE_BOUNDS = new Box3(new Vector3(-0.3, -0.9, -0.2), new Vector3(1, 1, 1));
 

@@ -6,9 +6,13 @@ import {
   type Ray,
   Vector3,
 } from 'three';
-import { MeshBVH } from 'three-mesh-bvh';
+import { CONTAINED, INTERSECTED, MeshBVH, NOT_INTERSECTED } from 'three-mesh-bvh';
 
 const NORMAL_RADIUS_MM = 20;
+/** Without a JIT, triangle tests dominate a ray cast, so leaves are smaller than the default. */
+const LEAF_TRIANGLE_COUNT = 3;
+/** From this depth, scanning a node's vertices is cheaper than descending further. */
+const VERTEX_SCAN_DEPTH = 9;
 
 /** Returns the indices of the triangles with a vertex inside `bounds`. */
 function selectTriangles(geometry: BufferGeometry, { min, max }: Box3): Uint32Array {
@@ -53,7 +57,8 @@ export class Surface {
     this.bvh = new MeshBVH(
       new BufferGeometry()
         .setAttribute('position', this.positions)
-        .setIndex(new BufferAttribute(this.indices, 1))
+        .setIndex(new BufferAttribute(this.indices, 1)),
+      { targetLeafSize: LEAF_TRIANGLE_COUNT }
     );
   }
 
@@ -94,6 +99,7 @@ export class Surface {
     nearestVertex: number;
   } {
     const { indices } = this;
+    const { x: pointX, y: pointY, z: pointZ } = point;
     const positions = this.positions.array;
     const vertices = new Set<number>();
     let nearestVertex = 0;
@@ -101,15 +107,19 @@ export class Surface {
 
     this.bvh.shapecast({
       boundsTraverseOrder: (box) => box.distanceToPoint(point),
-      intersectsBounds: (_box, _isLeaf, distanceMm = 0) =>
-        distanceMm <= NORMAL_RADIUS_MM || distanceMm ** 2 < nearestDistanceSquared,
+      intersectsBounds(_box, _isLeaf, distanceMm = 0, depth) {
+        if (distanceMm > NORMAL_RADIUS_MM && distanceMm ** 2 > nearestDistanceSquared) {
+          return NOT_INTERSECTED;
+        }
+        return depth < VERTEX_SCAN_DEPTH ? INTERSECTED : CONTAINED;
+      },
       intersectsRange(firstTriangle, triangleCount) {
         const endOffset = (firstTriangle + triangleCount) * 3;
         for (let offset = firstTriangle * 3; offset < endOffset; offset++) {
           const vertex = indices[offset]!;
-          const x = positions[vertex * 3]! - point.x;
-          const y = positions[vertex * 3 + 1]! - point.y;
-          const z = positions[vertex * 3 + 2]! - point.z;
+          const x = positions[vertex * 3]! - pointX;
+          const y = positions[vertex * 3 + 1]! - pointY;
+          const z = positions[vertex * 3 + 2]! - pointZ;
           const distanceSquared = x * x + y * y + z * z;
           if (distanceSquared <= NORMAL_RADIUS_MM * NORMAL_RADIUS_MM) {
             vertices.add(vertex);

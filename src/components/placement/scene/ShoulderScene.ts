@@ -13,6 +13,7 @@ import {
   measureShoulder,
   type Shoulder,
 } from '../../../domain/placement/shoulder';
+import { CameraController } from './CameraController';
 import { BodyMaterial, RestMaterial } from './materials';
 
 /** A touch this many points beside the rest still grabs it. */
@@ -31,6 +32,7 @@ export interface RestMove {
  */
 export class ShoulderScene extends Scene {
   readonly camera: OrbitCamera;
+  readonly cameraController: CameraController;
   readonly suggestedPose: RestPose;
   private readonly bodyMaterial: BodyMaterial;
   private readonly restMaterial: RestMaterial;
@@ -45,6 +47,7 @@ export class ShoulderScene extends Scene {
   ) {
     super();
     this.camera = new OrbitCamera(shoulder);
+    this.cameraController = new CameraController(this.camera, () => this.requestFrame());
     this.bodyMaterial = new BodyMaterial(shoulder, restSize);
     this.restGeometry = new RestGeometry(restSize);
     this.restMaterial = new RestMaterial(restSize);
@@ -62,18 +65,14 @@ export class ShoulderScene extends Scene {
     requestFrame();
   }
 
-  /** Frees the GPU copies. The scene can be attached to another canvas afterwards. */
+  /** Resets the view and frees the GPU copies. The scene can be attached to another canvas afterwards. */
   detachCanvas(): void {
     this.requestFrame = () => {};
+    this.cameraController.reset({ isAnimated: false });
     this.shoulder.geometry.dispose();
     this.bodyMaterial.dispose();
     this.restGeometry.dispose();
     this.restMaterial.dispose();
-  }
-
-  updateCamera(change: (camera: OrbitCamera) => void): void {
-    change(this.camera);
-    this.requestFrame();
   }
 
   showPose(pose: RestPose): void {

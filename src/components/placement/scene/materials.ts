@@ -50,6 +50,7 @@ const BODY_FRAGMENT_SHADER = /* glsl */ `
   uniform float restRadius;
   uniform vec2 regionCenter;
   uniform vec2 regionRadii;
+  uniform float regionMinimumZ;
   uniform float regionOpacity;
   uniform vec2 fadeRange;
   varying vec3 meshPosition;
@@ -71,7 +72,7 @@ const BODY_FRAGMENT_SHADER = /* glsl */ `
     vec2 offset = meshPosition.xy - regionCenter;
     float radius = length(vec2(dot(offset, axis), dot(offset, vec2(-axis.y, axis.x))) / regionRadii);
     float coverage = 0.4 * fillInside(radius - 1.0) + 0.6 * fillInside(abs(radius - 1.0) - 0.025);
-    return mix(albedo, regionColor, coverage * regionOpacity * step(0.0, meshPosition.z));
+    return mix(albedo, regionColor, coverage * regionOpacity * step(regionMinimumZ, meshPosition.z));
   }
 
   void main() {
@@ -101,7 +102,7 @@ const REST_FRAGMENT_SHADER = /* glsl */ `
     float center = length(restPosition) / restRadius;
     vec3 albedo = mix(topColor, wallColor, smoothstep(0.9, 0.99, edge));
     albedo = mix(albedo, markColor, 0.28 * fillInside(abs(edge - 0.7) - 0.018));
-    vec3 color = applyLighting(albedo, 0.42, 0.07);
+    vec3 color = applyLighting(albedo, 0.46, 0.1);
     float mark = 0.25 * fillInside(center - 0.46) + 0.75 * fillInside(center - 0.24);
     gl_FragColor = vec4(mix(color, markColor, mark), max(restOpacity, max(mark, smoothstep(0.8, 0.95, edge) * 0.85)));
     #include <colorspace_fragment>
@@ -111,7 +112,10 @@ const REST_FRAGMENT_SHADER = /* glsl */ `
 const FADE_HEIGHT_PER_WIDTH = 0.28;
 
 export class BodyMaterial extends ShaderMaterial {
-  constructor({ region, bottomY, widthMm }: Shoulder, restSize: RestSize) {
+  constructor(
+    { region, suggestedAnchor, bottomY, widthMm }: Shoulder,
+    restSize: RestSize
+  ) {
     super({
       vertexShader: VERTEX_SHADER,
       fragmentShader: BODY_FRAGMENT_SHADER,
@@ -126,6 +130,7 @@ export class BodyMaterial extends ShaderMaterial {
         restRadius: { value: restSize.widthMm / 2 },
         regionCenter: { value: region.center },
         regionRadii: { value: region.radii },
+        regionMinimumZ: { value: suggestedAnchor.anchorZ / 2 },
         regionOpacity: { value: 0 },
         fadeRange: { value: [bottomY, bottomY + FADE_HEIGHT_PER_WIDTH * widthMm] },
       },
@@ -151,7 +156,7 @@ export class RestMaterial extends ShaderMaterial {
       fragmentShader: REST_FRAGMENT_SHADER,
       transparent: true,
       uniforms: {
-        rimColor: { value: new Color(sceneColors.restMark) },
+        rimColor: { value: new Color(sceneColors.restTop) },
         topColor: { value: new Color(sceneColors.restTop) },
         wallColor: { value: new Color(sceneColors.restWall) },
         markColor: { value: new Color(sceneColors.restMark) },

@@ -5,7 +5,7 @@ export const sceneColors = {
   body: '#EFE2D1',
   rimLight: '#BFF0E6',
   region: '#1F8F80',
-  restTop: '#FFAB4A',
-  restWall: '#C0620F',
+  restTop: '#FFA948',
+  restWall: '#A8500C',
   restMark: '#FFF6E8',
 };
