@@ -1,4 +1,5 @@
 import BotOff from 'lucide-react-native/icons/bot-off';
+import Box from 'lucide-react-native/icons/box';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
@@ -12,6 +13,7 @@ const PROMISES: Fact[] = [
   { icon: ScanFace, text: 'It shows the player’s face and has no sound.' },
   { icon: Hammer, text: 'It is sent to the maker and used only to build the rest.' },
   { icon: BotOff, text: 'It is never used to train AI.' },
+  { icon: Box, text: 'The 3D shape made from it has the face removed.' },
   { icon: Lock, text: 'It travels encrypted, and you can delete it at any time.' },
 ];
 

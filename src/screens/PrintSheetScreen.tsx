@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BoardChecklist } from '../components/prepare/BoardChecklist';
 import { SheetCard } from '../components/prepare/SheetCard';
-import { Button, Checkbox, Screen } from '../components/ui';
+import { Button, Checkbox, ListCard, Screen, Text } from '../components/ui';
 import { getNextStep } from '../domain/nextStep';
 import { useOrder, useOrderId, useScanSession } from '../hooks/useOrder';
 import type { ScreenProps } from '../navigation/routes';
@@ -37,11 +37,11 @@ export function PrintSheetScreen({
       onBack={navigation.goBack}
       footer={
         <>
-          <Checkbox
-            label="I've prepared the board"
-            isChecked={isBoardPrepared}
-            onChange={setBoardPrepared}
-          />
+          {isScanNext && !isBoardPrepared && (
+            <Text variant="overlayCaption" color="textSecondary" align="center">
+              Follow the four steps, then tick the box.
+            </Text>
+          )}
           {isScanNext ? (
             <Button
               label="Continue"
@@ -56,6 +56,13 @@ export function PrintSheetScreen({
     >
       <SheetCard />
       <BoardChecklist />
+      <ListCard>
+        <Checkbox
+          label="I've prepared the board"
+          isChecked={isBoardPrepared}
+          onChange={setBoardPrepared}
+        />
+      </ListCard>
     </Screen>
   );
 }

@@ -3,11 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { ContactSupportButton } from '../components/ContactSupportButton';
+import { StatusIllustration } from '../components/illustrations/StatusIllustration';
 import { PassResults, PassTiles } from '../components/review/PassResults';
 import { getIssueNotices, reviewPasses } from '../components/review/passReview';
 import { RetakeSheet } from '../components/review/RetakeSheet';
 import { ReviewActions } from '../components/review/ReviewActions';
-import { Notice, Screen } from '../components/ui';
+import { Notice, Screen, StateView } from '../components/ui';
 import { isScanAllowed } from '../domain/order';
 import { PASS_NUMBERS, type PassNumber } from '../domain/scanSession';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -32,6 +33,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
     .filter(({ verdict }) => verdict === 'faulty')
     .map(({ passNumber }) => passNumber);
   const hasFaults = faultyPassNumbers.length > 0;
+  const issueNotices = getIssueNotices(reviews);
   const screenProps = {
     title: 'Check your scan',
     stepLabel: 'Step 4 of 4',
@@ -57,13 +59,11 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
   if (order && !isScanAllowed(order)) {
     return (
       <Screen
-        {...screenProps}
+        onBack={navigation.goBack}
         footer={<ContactSupportButton topic="My new scan" variant="primary" />}
       >
-        <Notice
-          isAlert
-          icon={CircleAlert}
-          tone="accent"
+        <StateView
+          illustration={<StatusIllustration icon={CircleAlert} tone="accent" />}
           title="This scan can’t be sent"
           message={
             order.cancelledAt
@@ -71,7 +71,6 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
               : 'We have already started work from your earlier scan.'
           }
         />
-        <PassTiles reviews={reviews} />
       </Screen>
     );
   }
@@ -91,7 +90,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
         />
       }
     >
-      {getIssueNotices(reviews).map((notice) => (
+      {issueNotices.map((notice) => (
         <Notice key={notice.title} isAlert {...notice} />
       ))}
       {!hasFaults && !isOnline && (
@@ -99,12 +98,12 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
           icon={WifiOff}
           tone="accent"
           title="You’re offline"
-          message="You can tap Send now. Sending starts when you are back online with the app open."
+          message="You can tap Send now. It starts when you are back online."
         />
       )}
       <PassTiles reviews={reviews} />
       <PassResults reviews={reviews} />
-      {!hasFaults && (
+      {issueNotices.length === 0 && isOnline && (
         <Notice
           icon={Eye}
           message="Play each pass to check that the player kept still, with the left shoulder in view."

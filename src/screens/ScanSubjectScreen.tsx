@@ -64,6 +64,7 @@ export function ScanSubjectScreen({
         </>
       }
     >
+      <PrivacyPromises />
       <ListCard role="radiogroup" aria-label="Who is being scanned?">
         <RadioRow
           icon={User}
@@ -80,7 +81,6 @@ export function ScanSubjectScreen({
           onSelect={askForConsent}
         />
       </ListCard>
-      <PrivacyPromises />
       <ConsentSheet
         isVisible={isConsentVisible}
         onConfirm={scanStart.mutate}

@@ -83,7 +83,7 @@ describe('stored items', () => {
   test('with nothing stored, there is nothing to delete', async () => {
     await openWithOrder('unlocked');
 
-    expect(screen.getByRole('heading', { name: 'Nothing stored' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No scan is stored' })).toBeOnTheScreen();
     expect(getButton(DELETE_LABEL)).toBeDisabled();
   });
 

@@ -1,5 +1,6 @@
 from enum import StrEnum
 from functools import cache
+from io import BytesIO
 
 from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.pdfgen.canvas import Canvas
@@ -21,7 +22,8 @@ PAGE_DRAWERS = (draw_instructions_page, draw_board_page)
 
 @cache
 def render_sheet(paper: Paper) -> bytes:
-    canvas = Canvas("", pagesize=PAGE_SIZES[paper], invariant=1, lang="en-GB")
+    output = BytesIO()
+    canvas = Canvas(output, pagesize=PAGE_SIZES[paper], invariant=1, lang="en-GB")
     canvas.setTitle("Spalla scan sheet")
     canvas.setAuthor("Spalla")
     # Makes actual size the default in the print dialogs that honour it.
@@ -31,4 +33,5 @@ def render_sheet(paper: Paper) -> bytes:
         page.draw_header(f"{PAPER_NAMES[paper]}  ·  Page {page_number} of {len(PAGE_DRAWERS)}")
         draw_page(page)
         canvas.showPage()
-    return canvas.getpdfdata()
+    canvas.save()
+    return output.getvalue()

@@ -28,14 +28,14 @@ BOARD_STEPS = (
 TWO_HELPERS = (
     "two-helpers",
     "With two helpers",
-    "One holds the book at the player’s right, a little forward, printed side to the camera. "
-    "The other films. Keep the book still and never turn it.",
+    "One films. The other holds the book at the player’s right, a little forward, with the board "
+    "facing the middle of the arc. Keep the book still and never turn it.",
 )
 ONE_HELPER = (
     "one-helper",
     "With one helper",
     "The player sits. Fix the book on a music stand at their right, just above the shoulder and "
-    "a little forward, printed side to the camera.",
+    "a little forward, with the board facing the middle of the arc.",
 )
 POSTURE = (
     "posture",

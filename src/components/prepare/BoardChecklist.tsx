@@ -18,7 +18,7 @@ const STEPS = [
   {
     Illustration: RulerIllustration,
     title: 'Check that the line measures 100\u00A0mm',
-    subtitle: 'If not, share the sheet to a computer and print it at actual size.',
+    subtitle: 'If not, print it from a computer.',
   },
   {
     Illustration: CutIllustration,

@@ -19,13 +19,18 @@ import {
 import { SegmentedControl } from '../ui';
 import { BriefingCard } from './BriefingCard';
 
+type HelperCount = 'one' | 'two';
+
 const HELPER_OPTIONS = [
   { value: 'two', label: 'Two helpers' },
   { value: 'one', label: 'One helper' },
 ] as const;
 
 const BOOK_FACTS = [
-  { icon: BookCheck, text: 'The board is a little forward, facing the camera.' },
+  {
+    icon: BookCheck,
+    text: 'Set it a little forward, facing the middle of the camera’s path.',
+  },
   { icon: Hand, text: 'Keep the book still. Never turn it to follow the phone.' },
 ];
 
@@ -37,7 +42,7 @@ function PosturePage(): ReactElement {
       facts={[
         {
           icon: PersonStanding,
-          text: 'Stay still and look ahead, with relaxed shoulders and no instrument.',
+          text: 'Keep still, with relaxed shoulders and no instrument.',
         },
         { icon: Shirt, text: 'Wear a fitted top with a pattern, and no collar or hood.' },
         { icon: Smile, text: 'Tie long hair back, clear of the neck and shoulders.' },
@@ -48,10 +53,10 @@ function PosturePage(): ReactElement {
 }
 
 function BookPage(): ReactElement {
-  const [helperCount, setHelperCount] = useState<'one' | 'two'>('two');
+  const [helperCount, setHelperCount] = useState<HelperCount>('two');
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<HelperCount>
         label="Number of helpers"
         options={HELPER_OPTIONS}
         value={helperCount}
@@ -99,7 +104,7 @@ function ArcPage(): ReactElement {
         { icon: Smartphone, text: 'Hold the phone upright, just above shoulder height.' },
         {
           icon: Footprints,
-          text: 'Pass 1: step slowly round to their left shoulder. Take about 30 seconds.',
+          text: 'Pass 1: take about 30 seconds to step round to their left shoulder.',
         },
         { icon: Undo2, text: 'Pass 2: come back the same way.' },
       ]}

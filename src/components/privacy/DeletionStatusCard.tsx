@@ -34,13 +34,14 @@ export function DeletionStatusCard({
   deletion: DeletionRequest;
 }): ReactElement {
   const { badge, title, message } = STATUSES[deletion.status];
+  const requestDay = formatDay(deletion.requestedAt, new Date());
   useAnnouncement(`${badge.label}. ${title}`);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <Badge {...badge} />
         <Text variant="caption" color="textSecondary">
-          Asked: {formatDay(deletion.requestedAt, new Date())}
+          {requestDay === 'Today' ? 'Asked today' : `Asked on ${requestDay}`}
         </Text>
       </View>
       <Text variant="heading" role="heading">

@@ -28,7 +28,7 @@ export function StoredDataSummary({
     return (
       <StateView
         illustration={<StatusIllustration icon={ShieldCheck} />}
-        title="Nothing stored"
+        title="No scan is stored"
         message={`Any videos you send are deleted ${RULE_TEXT.after_delivery}, or ${RULE_TEXT.after_scan} if no delivery is recorded.`}
       />
     );

@@ -12,7 +12,7 @@ import {
 } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 import { ViewerModal } from '../ViewerModal';
-import { formatPassDuration, type PassReview } from './passReview';
+import type { PassReview } from './passReview';
 
 /** The first frame of a pass. A tap plays it on the whole screen. */
 export function PassTile({ passNumber, pass }: PassReview): ReactElement {
@@ -28,22 +28,23 @@ export function PassTile({ passNumber, pass }: PassReview): ReactElement {
         onPress={() => setStatus('playing')}
         style={styles.tile}
       >
-        {!hasFailed && (
+        {hasFailed ? (
+          <View style={styles.failure}>
+            <Icon glyph={VideoOff} size={28} />
+            <Text variant="overlayCaption" align="center">
+              Couldn’t play this pass
+            </Text>
+          </View>
+        ) : (
           <View style={[StyleSheet.absoluteFill, styles.poster]}>
             <VideoPlayer {...playerProps} mode="poster" />
           </View>
         )}
-        <View style={styles.playBadge}>
-          <Icon glyph={hasFailed ? VideoOff : Play} />
-        </View>
-        {hasFailed && (
-          <Text variant="overlayCaption" align="center">
-            Couldn’t play.{'\n'}Tap to try again.
-          </Text>
-        )}
         <View style={styles.caption}>
-          <Text variant="overlayCaption">Pass {passNumber}</Text>
-          <Text variant="overlayCaption">{formatPassDuration(pass)}</Text>
+          <View aria-hidden style={styles.playBadge}>
+            <Play size={13} color={darkColors.onPrimary} fill={darkColors.onPrimary} />
+          </View>
+          <Text variant="overlayLabel">Pass {passNumber}</Text>
         </View>
       </Touchable>
       {status === 'playing' && (
@@ -59,30 +60,33 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     aspectRatio: 0.8,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingBottom: spacing.lg,
+    justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.lg,
     backgroundColor: darkColors.muted,
   },
   poster: { pointerEvents: 'none' },
-  playBadge: {
-    padding: 15,
+  failure: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  caption: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    margin: 6,
+    padding: spacing.xs,
+    paddingRight: 14,
     borderRadius: radii.pill,
     backgroundColor: overlayColors.panel,
   },
-  caption: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: 12,
-    paddingVertical: 6,
-    borderRadius: radii.md,
-    backgroundColor: overlayColors.panel,
+  playBadge: {
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: darkColors.primary,
   },
 });

@@ -25,12 +25,13 @@ export function RetakeSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      title="Has anything moved?"
+      title="What shall we retake?"
       onClose={onClose}
       footer={<Button label="Cancel" variant="link" onPress={onClose} />}
     >
       <Text color="textSecondary">
-        The two passes must match. Whatever you retake is deleted now.
+        If anything has moved, retake both, so that they match. What you retake is deleted
+        now.
       </Text>
       <View>
         {passNumbers.map((passNumber) => (
