@@ -19,13 +19,8 @@ const DEVICE_LIBRARIES = [
 ];
 
 const UI_LAYERS = ['./src/screens', './src/components', './src/hooks'];
-const LOGIC_LAYERS = [
-  './src/store',
-  './src/api',
-  './src/upload',
-  './src/detection',
-  './src/capture',
-];
+const LOGIC_LAYERS = ['./src/store', './src/upload', './src/detection', './src/capture'];
+const API_LAYER = './src/api';
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
 module.exports = {
@@ -56,9 +51,13 @@ module.exports = {
             zones: [
               { target: './src', from: ['./dev', './e2e'] },
               { target: './src/domain', from: [...UI_LAYERS, ...LOGIC_LAYERS] },
-              { target: LOGIC_LAYERS, from: UI_LAYERS },
+              { target: './src/domain', from: API_LAYER, except: ['./schema.ts'] },
+              { target: [API_LAYER, ...LOGIC_LAYERS], from: UI_LAYERS },
               { target: ['./src/components', './src/hooks'], from: './src/screens' },
-              { target: [...UI_LAYERS, ...LOGIC_LAYERS], from: './src/services/native' },
+              {
+                target: [...UI_LAYERS, API_LAYER, ...LOGIC_LAYERS],
+                from: './src/services/native',
+              },
             ],
           },
         ],
