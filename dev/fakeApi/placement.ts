@@ -1,7 +1,6 @@
-import type { PlacementRequest } from '../../src/api/placement';
+import type { Placement, PlacementRequest } from '../../src/api/placement';
 import type { components } from '../../src/api/schema';
 import { hasReachedStatus, type Order } from '../../src/domain/order';
-import type { Placement } from '../../src/domain/placement/pose';
 import { setOrderStatus } from './orders';
 import { createErrorResponse, createJsonResponse, type Route } from './route';
 import { readSampleMesh } from './sampleMesh';

@@ -1,11 +1,11 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import type { Placement } from '../domain/placement/pose';
 import type { ApiClient } from './client';
 import { getErrorCode, isOfflineError, isTemporaryError } from './errors';
 import { getOrderScopeKey } from './orderQuery';
 import { PERSISTED_QUERY_META } from './queryClient';
 import type { components } from './schema';
 
+export type Placement = components['schemas']['Placement'];
 export type PlacementRequest = components['schemas']['PlacementRequest'];
 
 export type ModelState =

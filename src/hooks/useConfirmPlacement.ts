@@ -3,10 +3,11 @@ import { getOrderScopeKey } from '../api/orderQuery';
 import {
   confirmPlacement,
   createPlacementQuery,
+  type Placement,
   type PlacementRequest,
 } from '../api/placement';
 import { showToast } from '../components/ui';
-import { isSamePose, type Placement } from '../domain/placement/pose';
+import { isSamePose } from '../domain/placement/pose';
 import { draftConfirmed } from '../store/placementDraftsSlice';
 import { useOrderId } from './useOrder';
 import { useRuntime } from './useRuntime';
@@ -33,7 +34,8 @@ export function useConfirmPlacement(): UseMutationResult<
     },
     onError: () => services.playHaptic('error'),
     // A refusal means that the order or its mesh has changed; the screen then follows.
-    onSettled: () =>
-      void queryClient.invalidateQueries({ queryKey: getOrderScopeKey(orderId) }),
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: getOrderScopeKey(orderId) });
+    },
   });
 }

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
+import type { Placement } from '../api/placement';
 import {
   type Anchor,
   type AngleName,
   clampAngle,
   extractPose,
   isAngleAtLimit,
-  type Placement,
   type RestPose,
 } from '../domain/placement/pose';
 import { useServices } from '../services';

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { getOrderScopeKey } from '../api/orderQuery';
-import { createModelQuery, createPlacementQuery } from '../api/placement';
+import { createModelQuery, createPlacementQuery, type Placement } from '../api/placement';
 import type { ShoulderScene } from '../components/placement/scene/ShoulderScene';
 import type { Order } from '../domain/order';
-import type { Placement } from '../domain/placement/pose';
 import { useRuntime } from './useRuntime';
 import { CorruptMeshError, useShoulderScene } from './useShoulderScene';
 

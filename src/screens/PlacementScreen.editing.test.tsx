@@ -81,6 +81,29 @@ test('a pinch zooms', async () => {
   expect(getScene().camera.zoom).toBeCloseTo(1.5);
 });
 
+test('a second finger on the rest stops it from moving', async () => {
+  const { getScene } = await launchEditor();
+  const { x, y } = locateRest(getScene());
+
+  await performGesture(
+    'scene-pan',
+    { x, y, numberOfPointers: 2 },
+    { x: x + 20, y, numberOfPointers: 1 }
+  );
+
+  expect(screen.getByText(/^Suggested position/)).toBeOnTheScreen();
+});
+
+test('the view buttons orbit and zoom', async () => {
+  const { getScene } = await launchEditor();
+
+  await pressButton('Turn the view left');
+  await pressButton('Zoom in');
+
+  expect(getScene().camera.getView().azimuthDeg).toBeGreaterThan(INITIAL_VIEW.azimuthDeg);
+  expect(getScene().camera.zoom).toBeGreaterThan(1);
+});
+
 test('a twist past 30° is clamped and plays one haptic', async () => {
   const { playHaptic } = await launchEditor();
 

@@ -8,6 +8,7 @@ import { SceneViewer } from '../components/placement/SceneViewer';
 import type { ShapeProblem } from '../components/placement/shapeMessages';
 import { LoadingShape, MissingShape } from '../components/placement/ShapePlaceholder';
 import { ShapeProblemView } from '../components/placement/ShapeProblemView';
+import { ViewControl } from '../components/placement/ViewControl';
 import { Screen, Skeleton } from '../components/ui';
 import type { Order } from '../domain/order';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -76,7 +77,12 @@ function OrderPlacement({ order, onBack }: OrderPlacementProps): ReactElement {
       }
     >
       {confirmed ? (
-        <ConfirmedPlacementView order={order} pose={confirmed} onBack={onBack}>
+        <ConfirmedPlacementView
+          order={order}
+          pose={confirmed}
+          onBack={onBack}
+          viewControl={<ViewControl camera={shape.scene.cameraController} />}
+        >
           <SceneViewer scene={shape.scene} pose={confirmed}>
             <SceneChip icon={Rotate3d} label="Drag to look around" />
           </SceneViewer>

@@ -15,6 +15,7 @@ interface ConfirmedPlacementViewProps {
   onBack(): void;
   /** The scene, or what stands in its place. */
   children: ReactNode;
+  viewControl?: ReactNode;
 }
 
 export function ConfirmedPlacementView({
@@ -22,6 +23,7 @@ export function ConfirmedPlacementView({
   pose,
   onBack,
   children,
+  viewControl,
 }: ConfirmedPlacementViewProps): ReactElement {
   useAnnouncement(STATUS_LABEL);
   return (
@@ -42,6 +44,7 @@ export function ConfirmedPlacementView({
         </Text>
         <ContactSupportButton topic="My placement" />
       </Card>
+      {viewControl && <Card>{viewControl}</Card>}
     </Screen>
   );
 }

@@ -3,12 +3,10 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { Anchor } from '../../domain/placement/pose';
 import { useServices } from '../../services';
-import { spacing } from '../../theme';
-import { IconButton } from '../ui';
-import { ControlHeader } from './ControlHeader';
+import { ButtonRowControl } from './ButtonRowControl';
 import { describeAnchor } from './describeAnchor';
 import type { ShoulderScene } from './scene/ShoulderScene';
 
@@ -39,21 +37,14 @@ export function NudgeControl({ scene, onMove }: NudgeControlProps): ReactElement
   }
 
   return (
-    <View style={styles.control}>
-      <ControlHeader
-        title="Move"
-        help={`Drag the rest, or step it ${STEP_MM} mm at a time`}
-      />
-      <View style={styles.row}>
-        {DIRECTIONS.map(({ icon, label, x, y }) => (
-          <IconButton key={label} icon={icon} label={label} onPress={() => nudge(x, y)} />
-        ))}
-      </View>
-    </View>
+    <ButtonRowControl
+      title="Move"
+      help={`Drag the rest, or step it ${STEP_MM} mm at a time`}
+      buttons={DIRECTIONS.map(({ icon, label, x, y }) => ({
+        icon,
+        label,
+        onPress: () => nudge(x, y),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  control: { gap: spacing.sm },
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
-});

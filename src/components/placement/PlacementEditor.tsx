@@ -1,12 +1,13 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Move from 'lucide-react-native/icons/move';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { isSameAnchor, type Placement } from '../../domain/placement/pose';
+import type { Placement } from '../../api/placement';
+import { isSameAnchor } from '../../domain/placement/pose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlacementDraft } from '../../hooks/usePlacementDraft';
 import { Button, Card, Notice, Screen, Text } from '../ui';
@@ -17,6 +18,7 @@ import { NudgeControl } from './NudgeControl';
 import type { ShoulderScene } from './scene/ShoulderScene';
 import { SceneChip } from './SceneChip';
 import { SceneViewer } from './SceneViewer';
+import { ViewControl } from './ViewControl';
 
 interface PlacementEditorProps {
   meshId: string;
@@ -98,10 +100,11 @@ export function PlacementEditor({
       </Card>
       <Card style={styles.controls}>
         <NudgeControl scene={scene} onMove={draft.setAnchor} />
+        <ViewControl camera={scene.cameraController} />
       </Card>
       <Notice
-        icon={Rotate3d}
-        message="Drag beside the rest to look around, and pinch to zoom. Twist with two fingers to rotate it. The round arrow puts everything back."
+        icon={Lightbulb}
+        message="You can also rotate the rest by twisting two fingers on the picture."
       />
       <ConfirmPlacementDialog
         isVisible={isDialogVisible}

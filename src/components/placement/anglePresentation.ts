@@ -10,7 +10,7 @@ interface AnglePresentation {
 export const ANGLE_PRESENTATIONS: Record<AngleName, AnglePresentation> = {
   rotationDeg: {
     title: 'Rotate',
-    help: 'Plus turns the top end to your neck',
+    help: 'Turns it towards or away from your neck',
     decreaseLabel: 'Rotate away from your neck',
     increaseLabel: 'Rotate towards your neck',
   },

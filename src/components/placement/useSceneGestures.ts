@@ -14,6 +14,7 @@ interface GestureState {
   /** From the finger to the anchor; null when the touch began beside the rest. */
   grabOffset: ScreenPoint | null;
   lastMove: RestMove | null;
+  isMultiTouch: boolean;
   startRotationDeg: number;
 }
 
@@ -33,6 +34,7 @@ export function useSceneGestures(
   const state = useRef<GestureState>({
     grabOffset: null,
     lastMove: null,
+    isMultiTouch: false,
     startRotationDeg: 0,
   }).current;
 
@@ -40,19 +42,24 @@ export function useSceneGestures(
     .withTestId('scene-pan')
     .runOnJS(true)
     .minDistance(PAN_THRESHOLD)
-    .maxPointers(1)
     .onBegin((touch) => {
+      state.isMultiTouch = false;
       const anchor = draft && scene.grabRest(touch);
       state.grabOffset = anchor ? { x: anchor.x - touch.x, y: anchor.y - touch.y } : null;
     })
-    .onStart(() => {
-      if (state.grabOffset) {
+    .onStart(({ numberOfPointers }) => {
+      if (state.grabOffset && numberOfPointers === 1) {
         playHaptic('selection');
         scene.cameraController.stop();
         scene.setDragging(true);
       }
     })
-    .onChange(({ x, y, changeX, changeY }) => {
+    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+      // The pan stays active under two fingers, which keeps the scroll view from taking over.
+      state.isMultiTouch ||= numberOfPointers > 1;
+      if (state.isMultiTouch) {
+        return;
+      }
       if (!state.grabOffset) {
         scene.cameraController.orbitBy(changeX, changeY);
         return;

@@ -1,12 +1,11 @@
-import type { components } from '../../api/schema';
 import { clamp } from '../clamp';
 
-export type Placement = components['schemas']['Placement'];
-
-/** Where the rest sits, in mesh space. docs/meshes.md defines each field. */
-export type RestPose = Omit<Placement, 'meshId' | 'confirmedAt'>;
-export type Anchor = Pick<RestPose, 'anchorX' | 'anchorY' | 'anchorZ'>;
+/** The centre of the rest on the skin, in millimetres of mesh space. */
+export type Anchor = Record<'anchorX' | 'anchorY' | 'anchorZ', number>;
 export type AngleName = 'rotationDeg' | 'tiltDeg';
+
+/** Where the rest sits. docs/meshes.md defines each field. */
+export type RestPose = Anchor & Record<AngleName, number>;
 
 export const ANGLE_RANGES: Record<AngleName, { minimum: number; maximum: number }> = {
   rotationDeg: { minimum: -30, maximum: 30 },

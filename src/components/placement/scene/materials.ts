@@ -1,4 +1,4 @@
-import { Color, DoubleSide, ShaderMaterial, Vector3 } from 'three';
+import { Color, DoubleSide, ShaderMaterial, Vector2, Vector3 } from 'three';
 import { REST_AXIS_ANGLE_RAD } from '../../../domain/placement/region';
 import { PATH_POINT_COUNT } from '../../../domain/placement/restPath';
 import type { RestSize } from '../../../domain/placement/restSize';
@@ -30,7 +30,7 @@ const STUDIO_LIGHTING = /* glsl */ `
     vec3 keyDirection = normalize(vec3(-0.42, 0.62, 0.62));
     float key = pow(max(dot(normal, keyDirection) * 0.75 + 0.25, 0.0), 1.9);
     float fill = max(dot(normal, normalize(vec3(0.8, -0.1, 0.55))), 0.0);
-    float rim = pow(1.0 - abs(normal.z), 3.0) * smoothstep(-0.6, 0.8, normal.x + normal.y);
+    float rim = pow(max(1.0 - abs(normal.z), 0.0), 3.0) * smoothstep(-0.6, 0.8, normal.x + normal.y);
     float highlight = pow(max(dot(normal, normalize(keyDirection + vec3(0, 0, 1))), 0.0), 28.0);
     vec3 light = mix(key * vec3(1.0, 0.97, 0.93) + fill * vec3(0.15, 0.17, 0.17), vec3(1.0), ambient);
     return albedo * light + rim * rimColor * 0.3 + highlight * gloss;
@@ -132,7 +132,9 @@ export class BodyMaterial extends ShaderMaterial {
         regionRadii: { value: region.radii },
         regionMinimumZ: { value: suggestedAnchor.anchorZ / 2 },
         regionOpacity: { value: 0 },
-        fadeRange: { value: [bottomY, bottomY + FADE_HEIGHT_PER_WIDTH * widthMm] },
+        fadeRange: {
+          value: new Vector2(bottomY, bottomY + FADE_HEIGHT_PER_WIDTH * widthMm),
+        },
       },
     });
   }

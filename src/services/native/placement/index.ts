@@ -2,12 +2,11 @@ import { lazy } from 'react';
 import type { PlacementServices } from '../../placement';
 import { installThreeGlobals } from './threeGlobals';
 
-async function loadSceneCanvas(): Promise<{ default: PlacementServices['SceneCanvas'] }> {
-  installThreeGlobals();
-  const { SceneCanvas } = await import('./SceneCanvas');
-  return { default: SceneCanvas };
-}
-
 export function createPlacementServices(): PlacementServices {
-  return { SceneCanvas: lazy(loadSceneCanvas) };
+  installThreeGlobals();
+  return {
+    SceneCanvas: lazy(async () => ({
+      default: (await import('./SceneCanvas')).SceneCanvas,
+    })),
+  };
 }

@@ -9,7 +9,7 @@ interface ThreeGlobals {
   FinalizationRegistry?: typeof InertFinalizationRegistry;
 }
 
-/** Defines what three uses and Hermes lacks. Must run before the renderer is imported. */
+/** Defines what three uses and Hermes lacks. Must run before three is imported. */
 export function installThreeGlobals(): void {
   const globals = globalThis as unknown as ThreeGlobals;
   // Called by three's CommonJS entry, which @react-three/fiber/native requires.
