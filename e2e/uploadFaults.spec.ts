@@ -11,7 +11,7 @@ import { generateClip, hashFrames, listTrackTypes } from '../dev/headless/videos
 import { waitUntil } from '../dev/headless/waitUntil';
 import { API_PORT } from './support/environment';
 
-/** Each pass is about 3 MB: one chunk, and several of the server's 1 MiB write blocks. */
+/** Each pass is about 3 MB: one full-size chunk, and several of the server's 1 MiB write blocks. */
 const CLIP = { durationS: 21, bitsPerSecond: 1_200_000 };
 const WRITE_BLOCK_BYTES = 1024 * 1024;
 
@@ -41,8 +41,7 @@ test.beforeEach(async () => {
 
 test.afterEach(() => upload?.stop());
 
-/** `faultyTransports[n]` handles the nth chunk; all later chunks are sent normally. */
-async function startUpload(...faultyTransports) {
+async function startUpload(transport = sendWholeChunk) {
   upload = await startHeadlessUpload({
     apiUrl: server.url,
     code: created.code,
@@ -50,9 +49,17 @@ async function startUpload(...faultyTransports) {
       1: await openAsBlob(getClipPath(1)),
       2: await openAsBlob(getClipPath(2)),
     },
-    sendChunk: (chunk) =>
-      (faultyTransports[chunks.push(chunk) - 1] ?? sendWholeChunk)(chunk),
+    sendChunk(chunk) {
+      chunks.push(chunk);
+      return transport(chunk);
+    },
   });
+}
+
+function startUploadWithFault(sendFirstChunk) {
+  return startUpload((chunk) =>
+    (chunks.length === 1 ? sendFirstChunk : sendWholeChunk)(chunk)
+  );
 }
 
 function getStagedPath(chunk) {
@@ -95,7 +102,7 @@ async function expectRecovery() {
 }
 
 test('a cut at 50% resumes from the bytes that arrived', async () => {
-  await startUpload(createCut(0.5));
+  await startUploadWithFault(createCut(0.5));
 
   await expectRecovery();
   expect(chunks[1].start).toBeGreaterThanOrEqual(WRITE_BLOCK_BYTES);
@@ -106,15 +113,18 @@ test('cuts at seeded random offsets in both passes', async () => {
   const cuts = fc
     .sample(fc.noBias(fc.integer({ min: 1, max: 999 })), { seed: 4, numRuns: 6 })
     .map((permille) => createCut(permille / 1000));
+  const cutsByPass = { 'pass-1.mp4': cuts.slice(0, 3), 'pass-2.mp4': cuts.slice(3) };
 
-  await startUpload(...cuts.slice(0, 3), sendWholeChunk, ...cuts.slice(3));
+  await startUpload((chunk) =>
+    (cutsByPass[path.basename(chunk.path)].shift() ?? sendWholeChunk)(chunk)
+  );
 
   await expectRecovery();
-  expect(chunks.length).toBeGreaterThanOrEqual(8);
+  expect(Object.values(cutsByPass).flat()).toEqual([]);
 });
 
 test('a lost reply sends nothing twice', async () => {
-  await startUpload(async (chunk) => {
+  await startUploadWithFault(async (chunk) => {
     await sendWholeChunk(chunk);
     throw new Error('The reply was lost');
   });
@@ -126,7 +136,7 @@ test('a lost reply sends nothing twice', async () => {
 test('a duplicate chunk is refused and changes nothing', async () => {
   let duplicateResponse;
 
-  await startUpload(async (chunk) => {
+  await startUploadWithFault(async (chunk) => {
     const firstPart = { ...chunk, body: chunk.body.subarray(0, 50_000) };
     await sendWholeChunk(firstPart);
     duplicateResponse = await sendWholeChunk(firstPart);
@@ -139,7 +149,7 @@ test('a duplicate chunk is refused and changes nothing', async () => {
 });
 
 test('the API is killed in the middle of a chunk', async () => {
-  await startUpload(async (chunk) => {
+  await startUploadWithFault(async (chunk) => {
     openChunkRequest(chunk).write(chunk.body.subarray(0, 2 * WRITE_BLOCK_BYTES));
     await waitUntilStaged(chunk, WRITE_BLOCK_BYTES);
     await server.killProcess('api');
@@ -190,7 +200,7 @@ test('a full staging disk is retried', async () => {
   test.skip(!existsSync('/dev/full'), 'This system has no device that reports ENOSPC');
   let response;
 
-  await startUpload(async (chunk) => {
+  await startUploadWithFault(async (chunk) => {
     const stagedPath = getStagedPath(chunk);
     await rename(stagedPath, `${stagedPath}.original`);
     await symlink('/dev/full', stagedPath);

@@ -6,8 +6,9 @@ import {
 } from '../../src/domain/scanSession';
 import { createRuntime, type Runtime } from '../../src/runtime/createRuntime';
 import type { AppServices } from '../../src/services';
-import type { KeyValueStorage } from '../../src/services/core';
-import type { ChunkResponse } from '../../src/services/upload';
+import type { CoreServices } from '../../src/services/core';
+import { openWebSocket } from '../../src/services/openWebSocket';
+import type { ChunkResponse, UploadServices } from '../../src/services/upload';
 import {
   passRecorded,
   scanSubmitted,
@@ -16,7 +17,8 @@ import {
 import { startScan } from '../../src/store/scanThunks';
 import { UploadQueue } from '../../src/upload/UploadQueue';
 import type { BlobStore } from '../standIns/context';
-import { createFileStoreStandIn, readBlob } from '../standIns/fileStore';
+import { createCoreStandIns } from '../standIns/core';
+import { readBlob } from '../standIns/fileStore';
 import { createCompressorStandIn } from '../standIns/upload/compressor';
 import { Switches } from '../switches';
 import { createMemoryBlobStore, createMemoryStorage } from '../testing/memoryStores';
@@ -29,27 +31,21 @@ interface HeadlessPhoneOptions {
   sendChunk(chunk: LoadedChunk): Promise<ChunkResponse>;
 }
 
-function createAsyncStorage(): KeyValueStorage {
-  const storage = createMemoryStorage();
-  return {
-    getItem: async (key) => storage.getItem(key),
-    setItem: async (key, value) => storage.setItem(key, value),
-    removeItem: async (key) => storage.removeItem(key),
-  };
-}
-
 /** Only the services that the runtime and the queue use; the others need React Native. */
 function createServices(options: HeadlessPhoneOptions, blobs: BlobStore): AppServices {
   const switches = new Switches(createMemoryStorage());
-  const services: Partial<AppServices> = {
-    config: { apiUrl: options.apiUrl, supportEmail: 'support@example.com' },
-    fetch: (request) => fetch(request),
-    network: { subscribe: () => () => {} },
-    secureStorage: createAsyncStorage(),
-    keyValueStorage: createAsyncStorage(),
-    files: createFileStoreStandIn(blobs, switches),
-    createUuid: () => crypto.randomUUID(),
-    crashReporter: { captureError: console.error, addBreadcrumb() {} },
+  const services: CoreServices & UploadServices = {
+    ...createCoreStandIns({
+      apiUrl: options.apiUrl,
+      fetch: (request) => fetch(request),
+      openSocket: openWebSocket,
+      readClipboard: async () => '',
+      openUrl: async () => {},
+      storage: createMemoryStorage(),
+      blobs,
+      switches,
+      logEvent: console.error,
+    }),
     compressor: createCompressorStandIn({ blobs, switches }),
     async sendChunk(chunk) {
       const range = (await readBlob(blobs, chunk.path)).slice(chunk.start, chunk.end);

@@ -1,4 +1,5 @@
 import {
+  openUploadScreen,
   SAMPLE_PATHS,
   submitScan,
   waitForArrival,
@@ -29,10 +30,10 @@ test('upload in progress', async ({ phone, page, capture }) => {
   await submitScan(phone);
   await expect(phone.getText(/Compressing · [3-9]\d%/)).toBeVisible();
   await capture('upload-compressing');
-  await waitForProgress(phone, 20);
+  await waitForProgress(phone, 26);
   await capture('upload-sending-pass-1');
   await phone.setSwitch('compression', 'working');
-  await waitForProgress(phone, 64);
+  await waitForProgress(phone, 68);
   await phone.setSwitch('uploadSpeed', 'stalled');
   await capture('upload-sending-pass-2');
   await phone.tap('Back to your order');
@@ -85,7 +86,7 @@ test('upload stopped by a full phone', async ({ phone, capture }) => {
   await phone.setSwitch('compression', 'broken');
   await phone.setSwitch('freeSpace', '300 MB');
   await submitScan(phone);
-  await expect(phone.getText('Your phone is out of space')).toBeVisible();
+  await expect(phone.getText('Your phone is full')).toBeVisible();
   await capture('upload-no-space');
 });
 
@@ -99,14 +100,20 @@ const SERVER_REFUSALS = [
   ['signed-out', 'POST', 401, { error: 'unauthorised' }],
 ];
 
-for (const [name, method, status, body] of SERVER_REFUSALS) {
-  test(`upload stopped by the server: ${name}`, async ({ phone, page, capture }) => {
-    await phone.unlock(CODE);
-    await phone.setSwitch('network', 'offline');
-    await submitScan(phone);
+test('upload stopped by the server', async ({ phone, page, capture }) => {
+  test.slow();
+  await phone.unlock(CODE);
+  await phone.setSwitch('network', 'offline');
+  await submitScan(phone);
+  for (const [index, [name, method, status, body]] of SERVER_REFUSALS.entries()) {
+    if (index > 0) {
+      await phone.setSwitch('network', 'offline');
+      await phone.launch();
+      await openUploadScreen(phone);
+    }
     await interceptUploads(page, method, status, body);
     await phone.setSwitch('network', 'online');
     await expect(page.getByRole('heading', { name: 'Sending your scan' })).toBeHidden();
     await capture(`upload-${name}`);
-  });
-}
+  }
+});

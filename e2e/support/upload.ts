@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { API_URL, ROOT_DIRECTORY } from './environment';
+import { writePhoneFile, writeStoredSlice } from './phoneStorage';
 
 /** The sample clips that the preview's camera records, by pass number. */
 export const SAMPLE_PATHS = {
@@ -66,23 +67,6 @@ export async function storeScan({ order, code }) {
   return uploadedOrder;
 }
 
-/** Runs in the page. Writes the stand-in file store's IndexedDB and the persisted state. */
-async function writeSubmittedScan({ session, base64ByPath }) {
-  const database = await new Promise((resolve) => {
-    const request = indexedDB.open('keyval-store');
-    request.onsuccess = () => resolve(request.result);
-  });
-  for (const [path, base64] of Object.entries(base64ByPath)) {
-    const blob = await (await fetch(`data:video/mp4;base64,${base64}`)).blob();
-    const transaction = database.transaction('keyval', 'readwrite');
-    transaction.objectStore('keyval').put(blob, path);
-    await new Promise((resolve) => (transaction.oncomplete = resolve));
-  }
-  const state = JSON.parse(localStorage.getItem('storage:persist:spalla'));
-  state.scans = JSON.stringify({ [session.orderId]: session });
-  localStorage.setItem('storage:persist:spalla', JSON.stringify(state));
-}
-
 /**
  * Puts the unlocked phone where Review's Send leaves it, without a minute of recording, and
  * opens the Upload screen. `videoPaths` may omit a pass, whose file is then missing.
@@ -108,11 +92,10 @@ export async function submitScan(phone, videoPaths = SAMPLE_PATHS) {
     retakeCount: 0,
     isSubmitted: true,
   };
-  const base64ByPath = {};
   for (const [passNumber, videoPath] of Object.entries(videoPaths)) {
-    base64ByPath[session.passes[passNumber].path] = await readFile(videoPath, 'base64');
+    await writePhoneFile(phone, session.passes[passNumber].path, videoPath);
   }
-  await phone.page.evaluate(writeSubmittedScan, { session, base64ByPath });
+  await writeStoredSlice(phone, 'scans', { [session.orderId]: session });
   await phone.launch();
   await openUploadScreen(phone);
   return session;
@@ -120,7 +103,7 @@ export async function submitScan(phone, videoPaths = SAMPLE_PATHS) {
 
 /** From Order Home, through its progress card. */
 export async function openUploadScreen(phone) {
-  await phone.tap(/% · |Your scan wasn’t sent/);
+  await phone.tap(/\d% |Your scan wasn’t sent/);
 }
 
 /** Waits until the ring on the Upload screen shows at least `percent`. */
@@ -137,21 +120,4 @@ export async function waitForArrival(phone) {
   await expect(phone.getText('Your scan has arrived')).toBeVisible({
     timeout: VERIFICATION_TIMEOUT_MS,
   });
-}
-
-/** The paths in the stand-in file store that belong to scans. */
-export async function listScanFiles(phone) {
-  const paths = await phone.page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-          const request = target.result
-            .transaction('keyval')
-            .objectStore('keyval')
-            .getAllKeys();
-          request.onsuccess = () => resolve(request.result);
-        };
-      })
-  );
-  return paths.filter((path) => path.startsWith('scans/'));
 }

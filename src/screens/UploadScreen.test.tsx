@@ -24,7 +24,7 @@ async function press(name) {
 async function openUploadScreen(elapsedMs = 0) {
   await launchApp(phone);
   await advanceTime(elapsedMs);
-  await press(/% · |Your scan wasn’t sent/);
+  await press(/\d% |Your scan wasn’t sent/);
 }
 
 function listKeepAwakeEvents() {
@@ -36,7 +36,7 @@ test('Order Home shows the progress and the remaining time', async () => {
 
   await advanceTime(4100);
 
-  expect(screen.getByText('55% · about 10 s left')).toBeOnTheScreen();
+  expect(screen.getByText('60% · about 10 s left')).toBeOnTheScreen();
 });
 
 test('each pass shows its own progress and size', async () => {

@@ -4,6 +4,7 @@ import type { UploadPart } from '../domain/upload';
 import type { Runtime } from '../runtime/createRuntime';
 import { partSaved, selectUploadPart } from '../store/uploadsSlice';
 import { runAbortable, sleep, throwIfAborted } from './abort';
+import { MAX_CHUNK_BYTES } from './chunkSize';
 import type { Activity, PassProgress, UploadProgress } from './status';
 import { ThroughputMeter } from './ThroughputMeter';
 
@@ -11,12 +12,13 @@ import { ThroughputMeter } from './ThroughputMeter';
 export class UploadJob {
   /** Consecutive attempts in which the server acknowledged no new byte. */
   failureCount = 0;
+  chunkBytes = MAX_CHUNK_BYTES;
   readonly signal: AbortSignal;
 
   private readonly controller = new AbortController();
   private readonly meter = new ThroughputMeter();
   private backoffController: AbortController | null = null;
-  private activity: Activity = { phase: 'compressing' };
+  private activity: Activity;
   private passes: Record<PassNumber, PassProgress>;
 
   constructor(
@@ -26,6 +28,9 @@ export class UploadJob {
   ) {
     this.signal = this.controller.signal;
     this.passes = { 1: this.readPassProgress(1), 2: this.readPassProgress(2) };
+    this.activity = this.findPart(1)
+      ? { phase: 'sending', passNumber: 1, bytesPerSecond: null }
+      : { phase: 'compressing' };
   }
 
   abort(): void {

@@ -1,8 +1,14 @@
-/** iOS opens a new TLS connection for each chunk, which a large chunk amortises. */
-export const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
+import { clamp } from '../domain/clamp';
+
+/** The server's limit. iOS opens a new TLS connection per chunk, which a large one amortises. */
+export const MAX_CHUNK_BYTES = 16 * 1024 * 1024;
 const MIN_CHUNK_BYTES = 256 * 1024;
 
-/** Halves after each failure, since a buffering proxy discards all of an interrupted chunk. */
-export function getChunkBytes(failureCount: number): number {
-  return Math.max(MAX_CHUNK_BYTES / 2 ** failureCount, MIN_CHUNK_BYTES);
+/** Adapts to the link, since a buffering proxy discards all of an interrupted chunk. */
+export function getNextChunkBytes(
+  chunkBytes: number,
+  outcome: 'sent' | 'failed'
+): number {
+  const factor = outcome === 'sent' ? 2 : 1 / 4;
+  return clamp(chunkBytes * factor, MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
 }

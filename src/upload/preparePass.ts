@@ -1,3 +1,4 @@
+import { MIN_FREE_BYTES } from '../capture/storage';
 import type { PassNumber } from '../domain/scanSession';
 import { getCompressedPath } from '../domain/upload';
 import type { VideoMetadata } from '../services/upload';
@@ -7,8 +8,6 @@ import type { UploadJob } from './UploadJob';
 
 /** Full 1080p, at a rate that keeps the board's markers decodable. */
 const ENCODING = { maxEdgePx: 1920, bitsPerSecond: 8_000_000 };
-/** A 240 s pass, twice: the encoder copies its output to move the index to the front. */
-const MIN_FREE_BYTES = 500_000_000;
 const DURATION_TOLERANCE_S = 1;
 /** Hardware encoders may round a dimension to a whole macroblock. */
 const EDGE_TOLERANCE_PX = 16;

@@ -107,6 +107,21 @@ describe('temporary failures', () => {
     expect(queue.getStatus().phase).toBe('checking');
   });
 
+  test('chunks shrink until they pass a proxy with a smaller body limit', async () => {
+    const { sendChunk } = phone.services;
+    const deliver = sendChunk.getMockImplementation();
+    sendChunk.mockImplementation(async (chunk) =>
+      chunk.end - chunk.start > 300_000
+        ? { status: 413, body: '<html>Request Entity Too Large</html>' }
+        : deliver(chunk)
+    );
+    await startQueue(phone);
+
+    await advanceTime(30_000);
+
+    expect(phone.order.status).toBe('uploaded');
+  });
+
   test('a lost reply sends no byte twice', async () => {
     const { sendChunk } = phone.services;
     const deliver = sendChunk.getMockImplementation();

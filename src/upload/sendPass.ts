@@ -1,9 +1,10 @@
 import { ApiError } from '../api/errors';
+import { getOrderQueryKey } from '../api/orderQuery';
 import { appendChunk, fetchUploadOffset, startUpload } from '../api/uploads';
 import type { PassNumber } from '../domain/scanSession';
 import { getCompressedPath, getRemoteSessionId } from '../domain/upload';
 import { runAbortable } from './abort';
-import { getChunkBytes } from './chunkSize';
+import { getNextChunkBytes } from './chunkSize';
 import { UploadFailedError } from './failures';
 import { hasCompressedCopy } from './preparePass';
 import type { UploadJob } from './UploadJob';
@@ -46,19 +47,21 @@ async function registerPart(
     signal
   );
   job.savePart(passNumber, { ...part, remoteFileId, bytesSent: 0 });
+  // The first upload moves the order to Scanned.
+  void job.runtime.queryClient.invalidateQueries({
+    queryKey: getOrderQueryKey(session.orderId),
+  });
 }
 
-/** Resolves to the server's offset. An upload that is new or has expired is started first. */
+/** Resolves to the offset to send from. An upload that is new or has expired is started first. */
 async function openUpload(
   job: UploadJob,
   passNumber: PassNumber,
   signal: AbortSignal
 ): Promise<number> {
-  const fetchOffset = (): Promise<number> =>
-    fetchUploadOffset(job.runtime.api, job.getAddress(passNumber), signal);
   if (job.getPart(passNumber).remoteFileId !== null) {
     try {
-      return await fetchOffset();
+      return await fetchUploadOffset(job.runtime.api, job.getAddress(passNumber), signal);
     } catch (error) {
       if (!(error instanceof ApiError && CLOSED_UPLOAD_STATUSES.includes(error.status))) {
         throw error;
@@ -66,7 +69,8 @@ async function openUpload(
     }
   }
   await registerPart(job, passNumber, signal);
-  return fetchOffset();
+  // If the server already had bytes, it refuses the chunk, and the next attempt asks.
+  return 0;
 }
 
 function sendRange(
@@ -91,6 +95,10 @@ function sendRange(
           }
         },
       });
+      job.chunkBytes = getNextChunkBytes(job.chunkBytes, 'sent');
+    } catch (error) {
+      job.chunkBytes = getNextChunkBytes(job.chunkBytes, 'failed');
+      throw error;
     } finally {
       clearTimeout(stallTimer);
     }
@@ -110,7 +118,7 @@ export async function sendPass(
     if (!(await hasCompressedCopy(job, passNumber))) {
       throw new UploadFailedError({ kind: 'compression_failed', passNumber });
     }
-    const end = Math.min(start + getChunkBytes(job.failureCount), bytesTotal);
+    const end = Math.min(start + job.chunkBytes, bytesTotal);
     job.reportSending(passNumber, start);
     await sendRange(job, passNumber, { start, end }, signal);
     saveOffset(job, passNumber, end);

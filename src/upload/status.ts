@@ -19,7 +19,7 @@ export type UploadStatus =
   | UploadProgress;
 
 /** Compression's share of a pass's progress. */
-const COMPRESSION_WEIGHT = 0.1;
+const COMPRESSION_WEIGHT = 0.2;
 
 export function isInProgress(status: UploadStatus): status is UploadProgress {
   return 'passes' in status;

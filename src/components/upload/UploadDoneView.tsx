@@ -15,13 +15,13 @@ export function UploadDoneView({ onBack }: { onBack(): void }): ReactElement {
       >
         <ListCard>
           <ListRow
-            title="Next, your 3D shape"
-            subtitle="We’ll email you when it’s time to place your rest."
+            title="Next, you place your rest"
+            subtitle="We’ll email you when it’s time."
             leading={<IconTile icon={Mail} />}
           />
           <ListRow
-            title="Removed from this phone"
-            subtitle="We use the videos only to build your rest."
+            title="The videos left this phone"
+            subtitle="We use them only for your rest."
             leading={<IconTile icon={ShieldCheck} />}
           />
         </ListCard>

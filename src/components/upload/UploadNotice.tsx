@@ -26,7 +26,8 @@ export function UploadNotice({ progress }: { progress: UploadProgress }): ReactE
       return (
         <Notice
           icon={Lock}
-          message="Keep the app open. If the connection drops, sending picks up where it stopped."
+          title="Keep the app open"
+          message="If the connection drops, sending picks up where it stopped."
         />
       );
     case 'offline':

@@ -9,7 +9,8 @@ import { IconTile, ListCard, ListRow, ProgressBar } from '../ui';
 import { presentFailure } from './failurePresentation';
 import {
   formatPercent,
-  getProgressCaption,
+  formatRemainingTime,
+  getProgressColor,
   PHASE_PRESENTATIONS,
 } from './progressPresentation';
 
@@ -23,14 +24,15 @@ function ProgressRow({
 }: UploadProgressCardProps & { progress: UploadProgress }): ReactElement {
   const { icon, tone, title } = PHASE_PRESENTATIONS[progress.phase];
   const fraction = getOverallFraction(progress);
+  const remainingTime = formatRemainingTime(progress);
   return (
     <ListRow
       title={title}
-      subtitle={`${formatPercent(fraction)} · ${getProgressCaption(progress)}`}
+      subtitle={`${formatPercent(fraction)} ${remainingTime ? `· ${remainingTime}` : 'done'}`}
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={onPress}
     >
-      <ProgressBar fraction={fraction} label="Your scan" />
+      <ProgressBar fraction={fraction} label="Your scan" color={getProgressColor(tone)} />
     </ListRow>
   );
 }

@@ -18,7 +18,8 @@ import {
 } from '../ui';
 import {
   formatPercent,
-  getProgressCaption,
+  formatRemainingTime,
+  getProgressColor,
   PHASE_PRESENTATIONS,
   presentPass,
 } from './progressPresentation';
@@ -39,7 +40,9 @@ function PassRow({
       subtitle={subtitle}
       leading={<IconTile icon={icon} tone={tone} />}
     >
-      {fraction !== undefined && <ProgressBar fraction={fraction} label={title} />}
+      {fraction !== undefined && (
+        <ProgressBar fraction={fraction} label={title} color={getProgressColor(tone)} />
+      )}
     </ListRow>
   );
 }
@@ -54,9 +57,9 @@ export function UploadProgressView({
   onBack,
 }: UploadProgressViewProps): ReactElement {
   const queue = useUploadQueue();
-  const { title, tone } = PHASE_PRESENTATIONS[progress.phase];
+  const { title, tone, caption: phaseCaption } = PHASE_PRESENTATIONS[progress.phase];
   const fraction = getOverallFraction(progress);
-  const caption = getProgressCaption(progress);
+  const caption = formatRemainingTime(progress) ?? phaseCaption;
   useAnnouncement(title);
 
   return (
@@ -75,7 +78,7 @@ export function UploadProgressView({
         <ProgressRing
           fraction={fraction}
           label={`${title}, ${caption}`}
-          color={tone === 'accent' ? 'accentGraphic' : 'primary'}
+          color={getProgressColor(tone)}
         >
           <Text variant="figure">{formatPercent(fraction)}</Text>
           <Text variant="overlayCaption" color="textSecondary">

@@ -40,7 +40,7 @@ function presentRejection(
   const presentDamage = (cause: string): FailurePresentation => ({
     icon: VideoOff,
     tone: 'danger',
-    title: `We couldn’t use pass ${passNumber}`,
+    title: `We couldn’t use pass\u00A0${passNumber}`,
     message: `${cause} Your recording is safe on this phone, so you can send it again.`,
     actions: ['resend', 'retake'],
   });
@@ -75,7 +75,7 @@ export function presentFailure(failure: UploadFailure): FailurePresentation {
       return {
         icon: VideoOff,
         tone: 'danger',
-        title: `We couldn’t prepare pass ${failure.passNumber}`,
+        title: `We couldn’t prepare pass\u00A0${failure.passNumber}`,
         message:
           'Your recordings are safe on this phone. Try again, and keep the app open.',
         actions: ['retry', 'retake'],
@@ -84,7 +84,7 @@ export function presentFailure(failure: UploadFailure): FailurePresentation {
       return {
         icon: HardDrive,
         tone: 'accent',
-        title: 'Your phone is out of space',
+        title: 'Your phone is full',
         message:
           'Your recordings are safe, but we need room to prepare them. Free up about 500 MB, then come back.',
         actions: ['retry', 'go_back'],
@@ -93,7 +93,7 @@ export function presentFailure(failure: UploadFailure): FailurePresentation {
       return {
         icon: FileX,
         tone: 'danger',
-        title: `We can’t find pass ${failure.passNumber}`,
+        title: `We can’t find pass\u00A0${failure.passNumber}`,
         message: `It’s no longer on this phone, so please retake it. ${RETAKE_ADVICE}`,
         actions: ['retake', 'scan_again'],
       };
@@ -128,7 +128,7 @@ export function presentFailure(failure: UploadFailure): FailurePresentation {
       return {
         icon: CircleAlert,
         tone: 'danger',
-        title: 'We couldn’t send your scan',
+        title: 'We couldn’t send your\u00A0scan',
         message:
           'Your recordings are safe on this phone. Try again, and let us know if it keeps happening.',
         actions: ['retry', 'contact_support'],

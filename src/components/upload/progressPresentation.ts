@@ -8,7 +8,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { formatMegabytes } from '../../domain/format';
 import type { PassNumber } from '../../domain/scanSession';
-import type { Tone } from '../../theme';
+import type { ColorName, Tone } from '../../theme';
 import { estimateRemainingS, type UploadProgress } from '../../upload/status';
 import type { IconGlyph } from '../ui';
 
@@ -37,9 +37,14 @@ export const PHASE_PRESENTATIONS: Record<UploadProgress['phase'], PhasePresentat
     icon: WifiOff,
     tone: 'accent',
     title: 'Waiting for a connection',
-    caption: 'paused',
+    caption: 'no connection',
   },
-  retrying: { icon: RefreshCw, tone: 'accent', title: 'Reconnecting', caption: 'paused' },
+  retrying: {
+    icon: RefreshCw,
+    tone: 'accent',
+    title: 'Reconnecting',
+    caption: 'reconnecting',
+  },
   checking: {
     icon: ScanSearch,
     tone: 'primary',
@@ -48,19 +53,22 @@ export const PHASE_PRESENTATIONS: Record<UploadProgress['phase'], PhasePresentat
   },
 };
 
-function formatRemainingTime(durationS: number): string {
-  if (durationS < 50) {
-    return `about ${Math.max(Math.ceil(durationS / 10), 1) * 10} s left`;
-  }
-  const minutes = Math.round(durationS / 60);
-  return minutes < 60 ? `about ${minutes} min left` : 'over an hour left';
+/** The colour of the ring and the bars: amber while sending is paused. */
+export function getProgressColor(tone: Tone): ColorName {
+  return tone === 'accent' ? 'accentGraphic' : 'primary';
 }
 
-export function getProgressCaption(progress: UploadProgress): string {
+/** Returns null while the remaining time is unknown. */
+export function formatRemainingTime(progress: UploadProgress): string | null {
   const remainingS = estimateRemainingS(progress);
-  return remainingS === null
-    ? PHASE_PRESENTATIONS[progress.phase].caption
-    : formatRemainingTime(remainingS);
+  if (remainingS === null) {
+    return null;
+  }
+  if (remainingS < 50) {
+    return `about ${Math.max(Math.ceil(remainingS / 10), 1) * 10} s left`;
+  }
+  const minutes = Math.round(remainingS / 60);
+  return minutes < 60 ? `about ${minutes} min left` : 'over an hour left';
 }
 
 /** Rounds down, so that 100% means that every byte was sent. */
