@@ -1,0 +1,1 @@
+"""Synthetic data, training and export of the on-device ChArUco board detector."""
