@@ -47,8 +47,8 @@ const MIN_PRESENCE_SCORE = 0.5;
 const MIN_CONFIDENCE = 0.45;
 const MIN_REFINEMENT_CONFIDENCE = 0.5;
 const WINDOW_RADIUS = 3;
-/** The model was trained at 2.5, but underestimates a body that it sees only the top of. */
-const REGION_SIZE_PER_BODY_RADIUS = 2.7;
+/** The body's diameter plus the 25% margin with which the model was trained. */
+const REGION_SIZE_PER_BODY_RADIUS = 2.5;
 
 /** Returns the cropper's second input: left, top, width and height in frame fractions. */
 export function encodeRegion({ center, size }: PoseRegion): Float32Array {
