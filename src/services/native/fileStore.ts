@@ -19,8 +19,13 @@ export const fileStore: FileStore = {
 
   async remove(relativePath) {
     const path = resolvePath(relativePath);
-    if (await RNFS.exists(path)) {
+    try {
       await RNFS.unlink(path);
+    } catch (error) {
+      // unlink rejects for a missing path, such as one that a concurrent call removed.
+      if (await RNFS.exists(path)) {
+        throw error;
+      }
     }
   },
 

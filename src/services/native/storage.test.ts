@@ -35,12 +35,18 @@ test('a missing file has no size', async () => {
   expect(await fileStore.getSize('missing')).toBeNull();
 });
 
-test('removing a missing path does not call unlink, which would reject', async () => {
+test('removing a missing path succeeds', async () => {
+  RNFS.unlink.mockRejectedValue(new Error('ENOENT'));
   RNFS.exists.mockResolvedValue(false);
 
-  await fileStore.remove('missing');
+  await expect(fileStore.remove('missing')).resolves.toBeUndefined();
+});
 
-  expect(RNFS.unlink).not.toHaveBeenCalled();
+test('a removal that leaves the file is an error', async () => {
+  RNFS.unlink.mockRejectedValue(new Error('EACCES'));
+  RNFS.exists.mockResolvedValue(true);
+
+  await expect(fileStore.remove('video.mp4')).rejects.toThrow('EACCES');
 });
 
 test('a checksum is computed on the absolute path', async () => {
