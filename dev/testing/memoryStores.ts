@@ -5,8 +5,12 @@ export function createMemoryStorage() {
   return {
     items,
     getItem: (key: string) => items.get(key) ?? null,
-    setItem: (key: string, value: string) => void items.set(key, value),
-    removeItem: (key: string) => void items.delete(key),
+    setItem: (key: string, value: string) => {
+      items.set(key, value);
+    },
+    removeItem: (key: string) => {
+      items.delete(key);
+    },
   };
 }
 
@@ -14,8 +18,12 @@ export function createMemoryBlobStore(): BlobStore {
   const blobs = new Map<string, Blob>();
   return {
     get: async (path) => blobs.get(path),
-    set: async (path, blob) => void blobs.set(path, blob),
-    remove: async (path) => void blobs.delete(path),
+    set: async (path, blob) => {
+      blobs.set(path, blob);
+    },
+    remove: async (path) => {
+      blobs.delete(path);
+    },
     listPaths: async () => [...blobs.keys()],
   };
 }
