@@ -142,7 +142,7 @@ test('placement without a shape', async ({ phone, page, capture }) => {
   await goBack(phone);
   await changeOrder(phone, READY_CODE, { status: 'processing' });
   await phone.tap('Place your rest');
-  await waitForText(phone, 'isn’t ready yet');
+  await waitForText(phone, 'isn’t quite ready yet');
   await capture('placement-not-published');
 
   await changeOrder(phone, READY_CODE, { cancelledAt: new Date().toISOString() });

@@ -48,7 +48,7 @@ describe('loading', () => {
 
     await openPlacement();
 
-    expect(getHeading('Your 3D shape isn’t ready yet')).toBeOnTheScreen();
+    expect(getHeading('Your 3D shape isn’t quite ready yet')).toBeOnTheScreen();
   });
 
   test('a deleted shape offers support', async () => {
@@ -145,7 +145,7 @@ describe('confirming', () => {
     await setSwitch(phone, networkSwitch, 'offline');
 
     expect(screen.getByRole('button', { name: 'Confirm placement' })).toBeDisabled();
-    expect(screen.getByText(/connect to confirm/)).toBeOnTheScreen();
+    expect(screen.getByText(/Connect to confirm/)).toBeOnTheScreen();
   });
 
   test('a lost reply resolves to the stored placement', async () => {

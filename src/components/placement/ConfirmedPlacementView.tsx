@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { hasReachedStatus, type Order } from '../../domain/order';
 import type { RestPose } from '../../domain/placement/pose';
 import { ContactSupportButton } from '../ContactSupportButton';
-import { Badge, Button, Card, Divider, Screen, Text, useAnnouncement } from '../ui';
+import { Badge, Button, Card, Screen, Text, useAnnouncement } from '../ui';
 import { PlacementSummary } from './PlacementSummary';
 
 const STATUS_LABEL = 'Placement confirmed';
@@ -36,7 +36,6 @@ export function ConfirmedPlacementView({
       <Card style={styles.card}>
         <Badge icon={Lock} label={STATUS_LABEL} tone="success" />
         <PlacementSummary pose={pose} />
-        <Divider />
         <Text variant="caption" color="textSecondary">
           {hasReachedStatus(order, 'printing')
             ? 'Your rest is made to this placement, so it can no longer be changed.'

@@ -60,7 +60,7 @@ export function PlacementEditor({
         <>
           {!isOnline && (
             <Text role="alert" variant="overlayCaption" color="accent" align="center">
-              You’re offline. Your changes are saved; connect to confirm.
+              You’re offline. Connect to confirm.
             </Text>
           )}
           <Button label="Confirm placement" isDisabled={!isOnline} onPress={openDialog} />
@@ -73,7 +73,7 @@ export function PlacementEditor({
           icon={RefreshCw}
           tone="accent"
           title="We’ve updated your 3D shape"
-          message="The rest has started again from our suggestion. Please place it once more."
+          message="The rest is back at our suggested position. Please place it again."
         />
       )}
       {reopenedPlacement && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { RestPose } from '../../domain/placement/pose';
-import { spacing } from '../../theme';
+import { createStylesHook, radii, spacing } from '../../theme';
 import { Text } from '../ui';
 import { formatAngle } from './anglePresentation';
 
@@ -11,6 +11,7 @@ const FIGURES = [
 ] as const;
 
 export function PlacementSummary({ pose }: { pose: RestPose }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       {FIGURES.map(({ name, label }) => (
@@ -25,7 +26,17 @@ export function PlacementSummary({ pose }: { pose: RestPose }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  figure: { flexGrow: 1, minWidth: 96 },
-});
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figure: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingVertical: 12,
+    paddingHorizontal: 14,
+    borderRadius: radii.sm,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { brandColors, spacing } from '../../theme';
 import { Button, Icon, Text, useAnnouncement } from '../ui';
 import { SceneFrame } from './SceneFrame';
@@ -7,11 +8,20 @@ import { SHAPE_MESSAGES, type ShapeProblem } from './shapeMessages';
 
 const LOADING_LABEL = 'Loading your 3D shape';
 
+/** A neck and a left shoulder, framed as the 3D scene frames them. */
+const SILHOUETTE =
+  'M-100 150L-20 132Q22 120 38 104Q44 96 42 74Q88 56 136 74Q136 96 150 106L236 152Q300 156 308 226L312 450H-100Z';
+
 export function LoadingShape(): ReactElement {
   useAnnouncement(LOADING_LABEL);
   return (
     <SceneFrame>
-      <View style={styles.content}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="0 0 350 350">
+          <Path d={SILHOUETTE} fill={brandColors.text} opacity={0.09} />
+        </Svg>
+      </View>
+      <View style={[styles.content, styles.loadingContent]}>
         <ActivityIndicator
           aria-label={LOADING_LABEL}
           size="large"
@@ -59,4 +69,5 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: spacing.lg,
   },
+  loadingContent: { paddingTop: '32%' },
 });

@@ -1,5 +1,5 @@
-import Redo from 'lucide-react-native/icons/redo';
-import Undo from 'lucide-react-native/icons/undo';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
@@ -18,12 +18,12 @@ export function ViewControl({ camera }: { camera: CameraController }): ReactElem
       help="Drag beside the rest, or pinch to zoom"
       buttons={[
         {
-          icon: Undo,
+          icon: ChevronsLeft,
           label: 'Turn the view left',
           onPress: () => camera.orbitBy(-ORBIT_STEP, 0),
         },
         {
-          icon: Redo,
+          icon: ChevronsRight,
           label: 'Turn the view right',
           onPress: () => camera.orbitBy(ORBIT_STEP, 0),
         },

@@ -31,7 +31,7 @@ export const SHAPE_MESSAGES: Record<ShapeProblem, ShapeMessage> = {
   not_published: {
     icon: Hourglass,
     tone: 'primary',
-    title: 'Your 3D shape isn’t ready yet',
+    title: 'Your 3D shape isn’t quite ready yet',
     message:
       'We make it from your scan, and will email you when it’s time to place your rest.',
     retryLabel: 'Check again',

@@ -43,12 +43,12 @@ export function useSceneGestures(
     .runOnJS(true)
     .minDistance(PAN_THRESHOLD)
     .onBegin((touch) => {
-      state.isMultiTouch = false;
       const anchor = draft && scene.grabRest(touch);
       state.grabOffset = anchor ? { x: anchor.x - touch.x, y: anchor.y - touch.y } : null;
     })
     .onStart(({ numberOfPointers }) => {
-      if (state.grabOffset && numberOfPointers === 1) {
+      state.isMultiTouch = numberOfPointers > 1;
+      if (state.grabOffset && !state.isMultiTouch) {
         playHaptic('selection');
         scene.cameraController.stop();
         scene.setDragging(true);

@@ -1,4 +1,5 @@
 import { Ray, Vector3 } from 'three';
+import { clamp } from '../clamp';
 import type { RestFrame } from './restFrame';
 import type { RestSize } from './restSize';
 import type { Surface } from './surface';
@@ -96,13 +97,18 @@ export function traceRestPath(
       .cross(frame.widthAxis)
       .normalize()
   );
-  const raisedPoints = skinPoints.map((point, index) => {
-    const up = ups[index]!;
+  const liftsMm = skinPoints.slice(1, -1).map((point, index) => {
     const edgeHeightsMm = [-widthMm / 2, widthMm / 2].map((offsetMm) => {
       const edge = point.clone().addScaledVector(frame.widthAxis, offsetMm);
-      return measureSkinHeight(surface, edge, up, widthMm) ?? 0;
+      return measureSkinHeight(surface, edge, ups[index + 1]!, widthMm) ?? 0;
     });
-    return point.clone().addScaledVector(up, Math.max(0, ...edgeHeightsMm));
+    return Math.max(0, ...edgeHeightsMm);
   });
+  // The tips have no width to measure, and take their neighbours' lift.
+  const raisedPoints = skinPoints.map((point, index) =>
+    point
+      .clone()
+      .addScaledVector(ups[index]!, liftsMm[clamp(index - 1, 0, liftsMm.length - 1)]!)
+  );
   return { skinPoints, clearancePoints: smoothAbove(raisedPoints, ups) };
 }
