@@ -1,16 +1,16 @@
 /** Renders shots of arcScene.ts in headless Chromium. Needs the server's virtualenv. */
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { buildSync } from 'esbuild';
+import { findChromium } from '../../e2e/support/previewConfig';
 import type { SceneOptions, Shot } from './arcScene';
+import { runServerPython } from './runServerPython';
 
 declare const arcScene: typeof import('./arcScene');
 
 const ARC_START_DEG = -30;
 const ARC_END_DEG = 60;
-const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const DESCRIBE_BOARD_SCRIPT = `
 import base64, cv2, json
 from spalla.sheet.board import HEIGHT_MM, WIDTH_MM, create_charuco_board
@@ -19,25 +19,20 @@ url = "data:image/png;base64," + base64.b64encode(cv2.imencode(".png", image)[1]
 print(json.dumps({"boardUrl": url, "boardWidthMm": WIDTH_MM, "boardHeightMm": HEIGHT_MM}))
 `;
 
-/** Returns shotCount evenly spaced shots along the arc, an adult's at 1 m by default. */
-export function planArc(shotCount: number, overrides: Partial<Shot> = {}): Shot[] {
+/** Returns shotCount evenly spaced shots along the arc, 1 m from an adult. */
+export function planArc(shotCount: number): Shot[] {
   return Array.from({ length: shotCount }, (_, index) => ({
     azimuthDeg: ARC_START_DEG + ((ARC_END_DEG - ARC_START_DEG) * index) / (shotCount - 1),
     distanceMm: 1000,
     playerScale: 1,
     occludedShare: 0,
-    ...overrides,
   }));
 }
 
 function readSceneOptions(): SceneOptions {
   const mesh = readFileSync(path.join(__dirname, 'mannequin_mm.glb'), 'base64');
-  const board = execFileSync('.venv/bin/python', ['-c', DESCRIBE_BOARD_SCRIPT], {
-    cwd: SERVER_DIRECTORY,
-    encoding: 'utf8',
-  });
   return {
-    ...JSON.parse(board),
+    ...JSON.parse(runServerPython(DESCRIBE_BOARD_SCRIPT).toString()),
     meshUrl: `data:model/gltf-binary;base64,${mesh}`,
     arcMiddleDeg: (ARC_START_DEG + ARC_END_DEG) / 2,
   };
@@ -52,7 +47,7 @@ export async function renderShots(shots: Shot[]): Promise<Buffer[]> {
     write: false,
   });
   const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    executablePath: findChromium(),
     args: ['--enable-unsafe-swiftshader'],
   });
   try {

@@ -30,6 +30,13 @@ const VERTICAL_FIELD_OF_VIEW_DEG = 68;
 const CAMERA_HEIGHT_MM = 130;
 const BOOK_SIZE_MM = [172, 236, 22] as const;
 const FADE_START_MM = -190;
+const SKIN_COLOR = '#c2ad96';
+const TOP_COLOR = '#3f7d78';
+/** The centre's x and y, then the two radii, of the eyes (mirrored) and the mouth. */
+const FACE_MARKS = [
+  [31, 207, 18, 10],
+  [0, 143, 24, 5],
+] as const;
 
 function drawBackdrop(context: CanvasRenderingContext2D): void {
   const gradient = context.createRadialGradient(560, 720, 60, 560, 720, 1250);
@@ -37,6 +44,19 @@ function drawBackdrop(context: CanvasRenderingContext2D): void {
   gradient.addColorStop(1, '#262c33');
   context.fillStyle = gradient;
   context.fillRect(0, 0, VIDEO_WIDTH, VIDEO_HEIGHT);
+}
+
+/** Without a top and a hint of a face, the pose model confuses front and back. */
+function computeVertexColor(point: THREE.Vector3): THREE.Color {
+  const { smoothstep } = THREE.MathUtils;
+  const markDistances = FACE_MARKS.map(([x, y, radiusX, radiusY]) =>
+    Math.hypot((Math.abs(point.x) - x) / radiusX, (point.y - y) / radiusY)
+  );
+  const mark = point.z > 40 ? 1 - smoothstep(Math.min(...markDistances), 0.1, 1.6) : 0;
+  const depthBelowNeckline = 30 - 0.4 * point.z - point.y;
+  return new THREE.Color(SKIN_COLOR)
+    .multiplyScalar(1 - 0.4 * mark)
+    .lerp(new THREE.Color(TOP_COLOR), smoothstep(depthBelowNeckline, -4, 4));
 }
 
 /** The mesh ends at the waist, so its lower part is stretched and faded out. */
@@ -49,11 +69,13 @@ async function loadMannequin(url: string): Promise<THREE.Mesh> {
   for (let index = 0; index < positions.count; index++) {
     const depth = Math.max(FADE_START_MM - positions.getY(index), 0);
     positions.setY(index, positions.getY(index) - depth * 3);
-    colors.push(1, 1, 1, 1 - THREE.MathUtils.smoothstep(depth, 15, 60));
+    const color = computeVertexColor(
+      new THREE.Vector3().fromBufferAttribute(positions, index)
+    );
+    colors.push(...color.toArray(), 1 - THREE.MathUtils.smoothstep(depth, 15, 60));
   }
   geometry.setAttribute('color', new THREE.Float32BufferAttribute(colors, 4));
   const material = new THREE.MeshLambertMaterial({
-    color: '#c2ad96',
     vertexColors: true,
     transparent: true,
   });
@@ -75,9 +97,8 @@ async function createBook(options: SceneOptions): Promise<THREE.Group> {
   const { boardWidthMm, boardHeightMm } = options;
   const map = await new THREE.TextureLoader().loadAsync(options.boardUrl);
   map.anisotropy = 8;
-  const [cover, pages] = ['#7a3129', '#e4dcc8'].map(
-    (color) => new THREE.MeshLambertMaterial({ color })
-  ) as [THREE.Material, THREE.Material];
+  const cover = new THREE.MeshLambertMaterial({ color: '#7a3129' });
+  const pages = new THREE.MeshLambertMaterial({ color: '#e4dcc8' });
   const faces = [pages, cover, pages, pages, cover, cover];
   return new THREE.Group().add(
     new THREE.Mesh(new THREE.BoxGeometry(...BOOK_SIZE_MM), faces),
