@@ -6,6 +6,7 @@ import trimesh
 from scipy.spatial import ConvexHull
 
 from spalla.meshes.preparation.neck_cut import NeckCut
+from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.surface import (
     FloatArray,
     IndexArray,
@@ -18,6 +19,7 @@ from spalla.meshes.preparation.surface import (
 
 WELD_DECIMAL_DIGITS = 2
 PLANE_TOLERANCE_MM = 0.02
+ROUGH_MARGIN_MM = 10.0
 MAX_RIM_DENT_MM = 6.0
 CONTACT_VOXEL_SIZE_MM = 3.0
 MIN_PART_AREA_RATIO = 0.01
@@ -25,6 +27,8 @@ MIN_PART_AREA_RATIO = 0.01
 
 def select_faces(mesh: trimesh.Trimesh, face_mask: np.ndarray) -> trimesh.Trimesh:
     """Return the selected faces with coincident vertices welded, which closes texture seams."""
+    if not face_mask.any():
+        raise MeshRefusedError(RefusalCause.CUT_TOO_LOW, "Nothing remains below the neck cut.")
     selection = trimesh.Trimesh(mesh.vertices, mesh.faces[face_mask], process=False)
     selection.merge_vertices(digits_vertex=WELD_DECIMAL_DIGITS)
     first, second, third = selection.faces.T
@@ -33,18 +37,18 @@ def select_faces(mesh: trimesh.Trimesh, face_mask: np.ndarray) -> trimesh.Trimes
     return selection
 
 
-def crop_roughly(mesh: trimesh.Trimesh, cut: NeckCut, box: FloatArray) -> trimesh.Trimesh:
-    """Drop the faces that are well outside `box` or above `cut`, without splitting any."""
-    margin_mm = 10
-    is_outside = np.column_stack(
-        [
-            mesh.vertices < box[0] - margin_mm,
-            mesh.vertices > box[1] + margin_mm,
-            cut.measure_distances(mesh.vertices) > margin_mm,
-        ]
-    )
-    is_face_outside = np.asarray(is_outside[mesh.faces].all(axis=1))
-    return select_faces(mesh, ~np.asarray(is_face_outside.any(axis=1)))
+def crop_to_box_roughly(mesh: trimesh.Trimesh, box: FloatArray) -> trimesh.Trimesh:
+    """Drop the faces that are well outside `box`, without splitting any."""
+    low, high = box[0] - ROUGH_MARGIN_MM, box[1] + ROUGH_MARGIN_MM
+    is_beyond_side = np.hstack([mesh.vertices < low, mesh.vertices > high])
+    is_face_beyond_side = np.asarray(is_beyond_side[mesh.faces].all(axis=1))
+    return select_faces(mesh, ~np.asarray(is_face_beyond_side.any(axis=1)))
+
+
+def crop_to_cut_roughly(mesh: trimesh.Trimesh, cut: NeckCut) -> trimesh.Trimesh:
+    """Drop the faces that are well above `cut`, without splitting any."""
+    distances = cut.measure_distances(mesh.vertices)
+    return select_faces(mesh, distances[mesh.faces].min(axis=1) < ROUGH_MARGIN_MM)
 
 
 def crop_exactly(mesh: trimesh.Trimesh, cut: NeckCut, box: FloatArray) -> trimesh.Trimesh:
@@ -92,8 +96,10 @@ def orient_outward(mesh: trimesh.Trimesh) -> trimesh.Trimesh:
 
 
 def find_rim(mesh: trimesh.Trimesh, cut: NeckCut) -> FloatArray:
-    """Return the vertices that lie in the plane of the cut."""
-    return np.asarray(mesh.vertices[cut.measure_distances(mesh.vertices) > -PLANE_TOLERANCE_MM])
+    """Return the vertices of the open edges that lie in the plane of the cut."""
+    open_edges = mesh.edges[trimesh.grouping.group_rows(mesh.edges_sorted, require_count=1)]
+    boundary = mesh.vertices[np.unique(open_edges)]
+    return np.asarray(boundary[cut.measure_distances(boundary) > -PLANE_TOLERANCE_MM])
 
 
 def build_cap(rim: FloatArray) -> tuple[FloatArray, IndexArray]:

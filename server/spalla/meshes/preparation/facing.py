@@ -25,12 +25,10 @@ def is_facing_front(points: FloatArray, shoulders: Shoulders) -> bool:
     the back of the head. Turning the mesh around negates each of them.
     """
     width = shoulders.width_mm
-    column = points[np.hypot(points[:, X] * 2, points[:, Z]) < 0.6 * width]
-    neck = column[np.abs(column[:, Y]) < 0.02 * width]
-    neck = neck[np.abs(neck[:, X]) < shoulders.neck_width_mm / 2]
     ridge_z = shoulders.ridge_offset_mm
-    evidence_mm = get_midrange(neck[:, Z]) - ridge_z
+    evidence_mm = -ridge_z
     if shoulders.has_whole_head:
+        column = points[np.hypot(points[:, X] * 2, points[:, Z]) < 0.6 * width]
         head = column[(column[:, Y] > 0.1 * width) & (column[:, Y] < shoulders.head_height_mm)]
         evidence_mm += HEAD_OFFSET_WEIGHT * (get_midrange(head[:, Z]) - ridge_z)
         evidence_mm += _measure_relief(head, width) - _measure_relief(head * [1, 1, -1], width)

@@ -1,22 +1,24 @@
 """Chooses the plane that separates the head from the shoulders. Points are in mesh space.
 
-The plane crosses the base of the neck and slopes down to the front. It is lowered and
-steepened until it passes under the throat: the deepest hollow of the profile seen from the
-side. The chin is above and in front of that hollow however the head is held, so the chin and
-the rest of the face are on the side of the plane that is discarded.
+The plane crosses the base of the neck and slopes down to the front. The throat is the hollow
+of the profile between the face and the chest, and whatever overhangs it is the chin and face,
+however the head is held. The plane is lowered and steepened until all of that is above it.
 """
 
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.signal import find_peaks
 from scipy.spatial import ConvexHull
 
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.shoulders import Shoulders
 from spalla.meshes.preparation.surface import ROW_HEIGHT_MM, FloatArray, X, Y, Z, measure_profile
 
-# In order of preference. Only a mesh that staff have cropped may need the last two.
-SLOPES = np.tan(np.radians([15, 20, 25, 30, 35, 40, 45, 8, 0]))
+# In order of preference. The first three suit a head; the rest follow a crop made by staff.
+SLOPES = np.tan(np.radians([15, 20, 25, 30, 35, 40, 8, 0]))
+# A plane steeper than the jawline would pass under the chin and yet through the jaw's angle.
+MAX_SLOPE_UNDER_CHIN = np.tan(np.radians(25))
 # Directions in which the chin is looked for, since the head may be turned.
 VIEW_AZIMUTHS = np.radians([0, -35, 35])
 THROAT_DEPTH_SHARE = 0.8
@@ -26,9 +28,11 @@ STUB_HEIGHT_RATIO = 0.035
 SPARING_HEIGHT_RATIO = -0.055
 CHIN_CLEARANCE_RATIO = 0.04
 PROFILE_HALF_WIDTH_RATIO = 0.2
-PROFILE_REACH_RATIO = 0.7
+PROFILE_REACH_RATIO = 0.5
 PROFILE_RANGE_RATIOS = (-0.35, 0.6)
 MIN_THROAT_DEPTH_RATIO = 0.025
+DISTINCT_HOLLOW_RATIO = 0.03
+MAX_BARE_NECK_OVERHANG_RATIO = 0.045
 LOWEST_CROP_RATIO = -0.16
 
 
@@ -59,8 +63,7 @@ def find_neck_cut(points: FloatArray, shoulders: Shoulders, lower_cut_mm: float)
     heights = heights.clip(max=STUB_HEIGHT_RATIO * shoulders.width_mm)
     if not shoulders.has_whole_head:
         heights = heights.clip(max=_limit_heights_by_crop(points, shoulders))
-    # A shallow plane stays furthest from the angle of the jaw, so the first one that spares
-    # the shoulders is taken; failing that, the highest.
+    # Take the first plane that spares the shoulders, or else the highest.
     index = heights.clip(max=SPARING_HEIGHT_RATIO * shoulders.width_mm).argmax()
     return NeckCut(float(heights[index]) - lower_cut_mm, float(SLOPES[index]))
 
@@ -79,24 +82,26 @@ def _limit_heights_by_crop(points: FloatArray, shoulders: Shoulders) -> FloatArr
 def _limit_heights_by_chin(points: FloatArray, shoulders: Shoulders) -> FloatArray:
     """Return, for each slope, the highest plane that passes clear under the chin."""
     width = shoulders.width_mm
-    found = (_find_throat(points, width, azimuth) for azimuth in VIEW_AZIMUTHS)
-    throats = np.array([throat for throat in found if throat is not None]).reshape(-1, 3)
-    if len(throats) == 0 and shoulders.has_whole_head:
+    chin = np.vstack([_select_chin(points, shoulders, azimuth) for azimuth in VIEW_AZIMUTHS])
+    if len(chin) == 0 and shoulders.has_whole_head:
         raise MeshRefusedError(
             RefusalCause.CHIN_NOT_SEPARABLE,
             "The chin cannot be told apart from the neck and chest. Crop the mesh at the "
             "neck, or request a re-scan with the neck uncovered.",
         )
+    if len(chin) == 0:
+        return np.full(len(SLOPES), np.inf)
     clearances = CHIN_CLEARANCE_RATIO * width * np.hypot(1, SLOPES)
-    heights = throats[:, [Y]] + throats[:, [Z]] * SLOPES - clearances
-    return np.asarray(heights.min(axis=0, initial=np.inf))
+    heights = chin[:, [Y]] + chin[:, [Z]] * SLOPES - clearances
+    return np.where(SLOPES <= MAX_SLOPE_UNDER_CHIN, heights.min(axis=0), -np.inf)
 
 
-def _find_throat(points: FloatArray, width_mm: float, azimuth: float) -> FloatArray | None:
-    """Return the top of the deepest hollow in the profile that faces `azimuth`, if it has one."""
+def _select_chin(points: FloatArray, shoulders: Shoulders, azimuth: float) -> FloatArray:
+    """Return the points that overhang the throat in the profile that faces `azimuth`."""
+    width_mm = shoulders.width_mm
     forward = np.array([np.sin(azimuth), 0, np.cos(azimuth)])
     bottom, top = np.array(PROFILE_RANGE_RATIOS) * width_mm
-    column = points[
+    column: FloatArray = points[
         (np.abs(points @ np.cross([0, 1, 0], forward)) < PROFILE_HALF_WIDTH_RATIO * width_mm)
         & (np.abs(points @ forward) < PROFILE_REACH_RATIO * width_mm)
         & (points[:, Y] > bottom)
@@ -109,10 +114,21 @@ def _find_throat(points: FloatArray, width_mm: float, azimuth: float) -> FloatAr
     rows = np.sort(hull.vertices[hull.vertices < len(heights)])[::-1]
     depths = np.interp(heights, heights[rows], fronts[rows]) - fronts
     if depths.max() < MIN_THROAT_DEPTH_RATIO * width_mm:
-        return None
+        return column[:0]
 
+    # A chin that rests on the chest can leave a deeper hollow above it, under the lips.
+    distinct_rows = find_peaks(depths, prominence=DISTINCT_HOLLOW_RATIO * width_mm)[0]
+    hollow_row = row = distinct_rows.max(initial=depths.argmax())
+    overhang = (np.maximum.accumulate(fronts) - fronts)[: row + 1].max()
+    if not shoulders.has_whole_head and overhang < MAX_BARE_NECK_OVERHANG_RATIO * width_mm:
+        return column[:0]
     # The hollow spans the whole neck. Follow it up to where the chin starts to fill it.
-    row = depths.argmax()
-    while row > 0 and depths[row - 1] >= THROAT_DEPTH_SHARE * depths.max():
+    while row > 0 and depths[row - 1] >= THROAT_DEPTH_SHARE * depths[hollow_row]:
         row -= 1
-    return np.asarray(fronts[row] * forward + [0, heights[row], 0])
+    # Measuring from the hull keeps this true for a player who leans back.
+    depth_at_points = np.interp(column[:, Y], heights[rows], fronts[rows]) - column @ forward
+    is_ahead = depth_at_points < THROAT_DEPTH_SHARE * depths[hollow_row]
+    if not shoulders.has_whole_head:
+        # The back of a slanted crop is on the hull too.
+        is_ahead &= column @ forward > fronts[hollow_row]
+    return np.asarray(column[is_ahead & (column[:, Y] > heights[row])])

@@ -19,9 +19,9 @@ MAX_TRIANGLE_COUNT = 60_000
 MAX_SIZE_BYTES = 1_500_000
 # Leaves room for the triangles that cutting and capping add.
 DECIMATED_TRIANGLE_COUNT = 56_000
-# Fractions of the shoulder width. A cut that reaches further removes where the rest sits.
-MAX_RIM_REACH_RATIO = 0.33
-LOWEST_RIM_RATIO = -0.3
+# The cut must stay out of where the rest can sit: the shoulder's top, the collarbone and the
+# chest. Each is given by its upper inner (x, y), in fractions of the shoulder width.
+REST_ZONE_CORNERS = ((0.33, np.inf), (0.17, -0.13), (0, -0.3))
 
 
 @dataclass(frozen=True)
@@ -39,20 +39,21 @@ def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh
 
     source_to_mesh, shoulders = locate_player(source_points, options)
     width_mm = shoulders.width_mm
-    points = trimesh.transform_points(source_points, source_to_mesh)
-    cut = find_neck_cut(points, shoulders, options.lower_cut_mm)
-
     outer_box = OUTER_BOX_RATIOS * width_mm
-    body = editing.crop_roughly(_transform_mesh(source, source_to_mesh), cut, outer_box)
-    body = editing.decimate(editing.keep_body(body, width_mm), DECIMATED_TRIANGLE_COUNT)
+    bust = editing.crop_to_box_roughly(_transform_mesh(source, source_to_mesh), outer_box)
+    bust = editing.keep_body(bust, width_mm)
+    cut = find_neck_cut(sample_points(bust)[0], shoulders, options.lower_cut_mm)
+
+    body = editing.decimate(editing.crop_to_cut_roughly(bust, cut), DECIMATED_TRIANGLE_COUNT)
     # Decimation moves vertices, so the cut that guarantees face removal comes after it.
     body = editing.keep_body(editing.crop_exactly(body, cut, outer_box), width_mm)
-    rim = editing.find_rim(body, cut)
-    _check_rim(rim, width_mm, options.lower_cut_mm)
-    torso_box = find_torso_box(sample_points(body)[0], shoulders, rim[:, Y].min())
+    chest_top_mm = editing.find_rim(body, cut)[:, Y].min(initial=0)
+    torso_box = find_torso_box(sample_points(body)[0], shoulders, chest_top_mm)
     body = editing.keep_body(editing.crop_exactly(body, cut, torso_box), width_mm)
 
-    capped = _add_cap(editing.orient_outward(body), cut)
+    rim = editing.find_rim(body, cut)
+    _check_rim(rim, width_mm, options.lower_cut_mm)
+    capped = _add_cap(editing.orient_outward(body), rim, cut)
     glb = _export_glb(capped)
     summary = MeshSummary(
         size_bytes=len(glb),
@@ -75,10 +76,8 @@ def _check_rim(rim: FloatArray, width_mm: float, lower_cut_mm: float) -> None:
             RefusalCause.NO_SHOULDERS,
             "The neck is not joined to the shoulders. Fill the holes around its base.",
         )
-    if (
-        rim[:, X].max() <= MAX_RIM_REACH_RATIO * width_mm
-        and rim[:, Y].min() >= LOWEST_RIM_RATIO * width_mm
-    ):
+    x, y = rim[:, X] / width_mm, rim[:, Y] / width_mm
+    if not any(((x > min_x) & (y < max_y)).any() for min_x, max_y in REST_ZONE_CORNERS):
         return
     if lower_cut_mm > 0:
         raise MeshRefusedError(
@@ -87,14 +86,15 @@ def _check_rim(rim: FloatArray, width_mm: float, lower_cut_mm: float) -> None:
         )
     raise MeshRefusedError(
         RefusalCause.CHIN_NOT_SEPARABLE,
-        "The chin, or something under it, is so low that a cut below it would remove the left "
-        "collarbone. Remove it from the mesh, or request a re-scan with the head upright.",
+        "The chin, or something else in front of the chest, is so low that a cut below it would "
+        "remove the left collarbone. Remove it from the mesh, or request a re-scan with the "
+        "head upright.",
     )
 
 
-def _add_cap(body: trimesh.Trimesh, cut: NeckCut) -> trimesh.Trimesh:
+def _add_cap(body: trimesh.Trimesh, rim: FloatArray, cut: NeckCut) -> trimesh.Trimesh:
     """The cap has its own vertices, so that its edge stays sharp under smooth shading."""
-    cap_vertices, cap_faces = editing.build_cap(editing.find_rim(body, cut))
+    cap_vertices, cap_faces = editing.build_cap(rim)
     body_normals = np.array(body.vertex_normals)
     # glTF requires unit normals, also where the faces around a vertex cancel out.
     body_normals[np.linalg.norm(body_normals, axis=1) < 0.5] = [0, 0, 1]

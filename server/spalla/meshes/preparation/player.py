@@ -11,7 +11,7 @@ from spalla.meshes.preparation.surface import FloatArray, X, Y, Z
 MIN_SHOULDER_WIDTH_MM = 185
 MAX_SHOULDER_WIDTH_MM = 640
 MAX_HEAD_HEIGHT_MM = 450
-MIN_SCENE_SIZE_MM = 150
+MIN_SCENE_SIZE_MM = 120
 MAX_SCENE_SIZE_MM = 5000
 # Fractions of the shoulder width.
 SEARCH_DEPTH_RATIO = 0.8
@@ -25,12 +25,12 @@ MAX_HEAD_RADIUS_MM = 140
 def find_player(points: FloatArray) -> Shoulders:
     """Return the shoulders of the only person, or refuse. Either may face front or back."""
     # Quantiles, because photogrammetry leaves fragments far from the subject.
-    low, median, high = np.quantile(points, [0.01, 0.5, 0.99], axis=0)
+    low, median, high = np.quantile(points, [0.05, 0.5, 0.95], axis=0)
     scene_size = (high - low).max()
     if not MIN_SCENE_SIZE_MM <= scene_size <= MAX_SCENE_SIZE_MM:
         raise MeshRefusedError(
             RefusalCause.IMPLAUSIBLE_SIZE,
-            f"Implausible size: the mesh is {scene_size:,.1f} mm across.",
+            f"Implausible size: the bulk of the mesh is {scene_size:,.1f} mm across.",
         )
 
     peaks = find_peaks(points[np.abs(points - median).max(axis=1) < MAX_SCENE_SIZE_MM])

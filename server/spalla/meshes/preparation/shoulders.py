@@ -28,6 +28,7 @@ TIP_RUN = 1.1
 MIN_FLARE_MM = 10.0
 # The ratios are fractions of the shoulder width.
 NECK_WIDTH_RATIOS = (0.14, 0.62)
+TYPICAL_NECK_WIDTH_RATIO = 0.23
 WHOLE_HEAD_HEIGHT_RATIO = 0.3
 MAX_HEAD_HEIGHT_RATIO = 1.4
 MAX_BASE_HEIGHT_DIFFERENCE_RATIO = 0.3
@@ -107,7 +108,7 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
     neck = points[np.abs(points[:, Y] - base_height) < ROW_HEIGHT_MM]
     if len(neck) == 0:
         return None
-    neck_width = np.ptp(neck[:, X])
+    neck_width = float(np.ptp(neck[:, X]))
     centre_x = get_midrange(neck[:, X])
     width = 2 * (left.tip_reach - centre_x)
     head_height = points[:, Y].max() - base_height
@@ -120,21 +121,39 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
     ):
         return None
 
+    if neck_width < TYPICAL_NECK_WIDTH_RATIO * width:
+        # A slanted crop ends in a sliver of the neck's back, above its base.
+        neck_width = TYPICAL_NECK_WIDTH_RATIO * width
+        beside_neck = points[
+            (points[:, X] > centre_x + neck_width / 2) & (points[:, Y] < base_height)
+        ]
+        base_height = beside_neck[:, Y].max(initial=left.tip_height)
+
     body = points[(points[:, Y] > left.tip_height) & (points[:, Y] < base_height + 0.02 * width)]
-    inner_shoulder = _select_strip(body, left.base_reach + 0.08 * width, 0.04 * width)
+    inner_shoulder = _select_strip(body, centre_x + neck_width / 2 + 0.08 * width, 0.04 * width)
     if len(inner_shoulder) == 0:
         return None
-    # A lowered chin can be level with the neck's base, so its front is not trusted.
-    centre_z = min(get_midrange(neck[:, Z]), neck[:, Z].min() + 0.6 * neck_width)
     ridge = inner_shoulder[inner_shoulder[:, Y] >= np.quantile(inner_shoulder[:, Y], 0.97)]
+    ridge_z = float(np.median(ridge[:, Z]))
+    midline = _select_strip(body, centre_x, neck_width / 2) - [0, 0, ridge_z]
+    front_mm, back_mm = _measure_neck_front(midline), _measure_neck_front(midline * [1, 1, -1])
+    # A lowered chin can be level with the neck's base, so the neck's depth is limited.
+    centre_z = ridge_z - back_mm + min((front_mm + back_mm) / 2, 0.6 * neck_width)
     shoulders = Shoulders(
         neck_base=np.array([centre_x, base_height, centre_z]),
         neck_width_mm=neck_width,
         width_mm=width,
-        head_height_mm=head_height,
-        ridge_offset_mm=float(np.median(ridge[:, Z])) - centre_z,
+        head_height_mm=points[:, Y].max() - base_height,
+        ridge_offset_mm=ridge_z - centre_z,
     )
     return shoulders if _has_torso_shape(body, left, shoulders) else None
+
+
+def _measure_neck_front(midline: FloatArray) -> float:
+    """Return the z at the top of the wall on the +Z side, which a slanted crop leaves lower."""
+    wall = midline[midline[:, Z] > 0]
+    is_top = wall[:, Y] > wall[:, Y].max(initial=-np.inf) - 2 * ROW_HEIGHT_MM
+    return float(wall[is_top, Z].max(initial=0))
 
 
 def _has_torso_shape(body: FloatArray, left: _Flare, shoulders: Shoulders) -> bool:

@@ -51,7 +51,11 @@ def build_stated_transform(options: PreparationOptions) -> FloatArray:
 def _read_scene(path: Path) -> trimesh.Scene:
     file_type = parse_file_type(path.name)
     content = path.read_bytes().removeprefix(codecs.BOM_UTF8)
-    file = io.BytesIO(_reduce_obj(content) if file_type == "obj" else content)
+    if file_type == "obj":
+        content = _reduce_obj(content)
+    elif file_type == "ply":
+        content = _remove_ply_comments(content)
+    file = io.BytesIO(content)
     try:
         # The empty resolver keeps a file from pulling in other files that it names.
         return trimesh.load_scene(file, file_type, resolver={}, process=False, skip_materials=True)
@@ -71,6 +75,12 @@ def _reduce_obj(content: bytes) -> bytes:
     """
     statements = re.findall(rb"(?:^|[\r\n])[ \t]*([vf][ \t][^\r\n#]*)", content)
     return re.sub(rb"/\S*", b"", b"\n".join(statements).replace(b"\t", b" "))
+
+
+def _remove_ply_comments(content: bytes) -> bytes:
+    """Comments hold texture file names, in any encoding; trimesh reads only UTF-8."""
+    header, separator, body = content.partition(b"\nend_header")
+    return re.sub(rb"\ncomment[^\n]*", b"", header) + separator + body
 
 
 def _copy_geometry(geometry: trimesh.Trimesh) -> trimesh.Trimesh:

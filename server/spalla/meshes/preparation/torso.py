@@ -13,7 +13,7 @@ from spalla.meshes.preparation.shoulders import Shoulders
 from spalla.meshes.preparation.surface import FloatArray, X, Y, Z, measure_profile
 
 # The ratios are fractions of the shoulder width.
-OUTER_BOX_RATIOS = np.array([[-0.7, -0.55, -0.33], [0.7, 0.3, 0.7]])
+OUTER_BOX_RATIOS = np.array([[-0.7, -0.55, -0.33], [0.7, 0.6, 0.7]])
 MAX_ARM_REACH_RATIO = 0.62
 SHOULDER_TIP_RATIO = 0.5
 MIN_LEFT_REACH_RATIO = 0.42

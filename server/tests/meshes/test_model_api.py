@@ -1,0 +1,82 @@
+import pytest
+
+from spalla.meshes.tasks import purge_stale_objects
+from tests.meshes.fixtures import SAMPLE_PATH, discard_mesh, publish_sample
+
+
+@pytest.fixture
+def get(client, order, player_headers):
+    return lambda path="": client.get(
+        f"/orders/{order.id}/model{path}", headers=player_headers(order)
+    )
+
+
+def get_error(response):
+    return response.status_code, response.json()["error"]
+
+
+def test_model_is_not_found_until_published(get):
+    assert get_error(get()) == (404, "mesh_not_published")
+
+
+def test_model_describes_the_published_mesh(context, order, get):
+    mesh = publish_sample(context, order)
+
+    model = get().json()
+
+    assert model["meshUrl"] == f"/orders/{order.id}/model/{mesh.id}"
+    assert (model["meshId"], model["format"], model["faceRemoved"]) == (str(mesh.id), "glb", True)
+
+
+def test_download_is_the_glb_and_is_not_cached(context, order, get):
+    mesh = publish_sample(context, order)
+
+    response = get(f"/{mesh.id}")
+
+    assert response.content == SAMPLE_PATH.read_bytes()
+    assert response.headers["Content-Type"] == "model/gltf-binary"
+    assert "no-store" in response.headers["Cache-Control"]
+
+
+def test_download_is_refused_to_another_order(context, order, create_order, client, player_headers):
+    mesh = publish_sample(context, order)
+    other = create_order(status="processing")
+    publish_sample(context, other)
+
+    response = client.get(f"/orders/{other.id}/model/{mesh.id}", headers=player_headers(other))
+
+    assert response.status_code == 409
+
+
+def test_download_of_a_replaced_mesh_reports_republishing(context, order, get):
+    previous = publish_sample(context, order)
+    publish_sample(context, order)
+
+    assert get_error(get(f"/{previous.id}")) == (409, "mesh_republished")
+
+
+def test_mesh_is_hidden_during_a_rescan(context, order, get, staff_client):
+    publish_sample(context, order)
+
+    staff_client.post(f"/staff/orders/{order.id}/rescan", json={"reason": "Blurred"})
+
+    assert get_error(get()) == (404, "mesh_not_published")
+
+
+def test_discarded_mesh_is_reported_deleted_and_then_erased(context, order, get, media_store):
+    publish_sample(context, order)
+
+    discard_mesh(context, order)
+    purge_stale_objects(context)
+
+    assert get_error(get()) == (404, "mesh_deleted")
+    assert media_store.list_keys("meshes/") == []
+
+
+def test_staff_download_the_published_mesh(context, order, staff_client, run_cli, tmp_path):
+    publish_sample(context, order)
+
+    response = staff_client.get(f"/staff/orders/{order.id}/mesh")
+    run_cli("download-mesh", order.id, tmp_path / "mesh.glb")
+
+    assert response.content == (tmp_path / "mesh.glb").read_bytes() == SAMPLE_PATH.read_bytes()

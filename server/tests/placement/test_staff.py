@@ -1,0 +1,83 @@
+import json
+
+import pytest
+
+from tests.meshes.fixtures import discard_mesh, publish_sample
+
+
+@pytest.fixture
+def reopen(staff_client, order):
+    return lambda: staff_client.post(f"/staff/orders/{order.id}/placement/reopening")
+
+
+def test_staff_read_the_placement_in_the_source_coordinates(confirm, body, order, staff_client):
+    confirm()
+
+    result = staff_client.get(f"/staff/orders/{order.id}/placement").json()
+
+    expected_anchor = [
+        body["anchorX"] / 1000,
+        -body["anchorZ"] / 1000,
+        body["anchorY"] / 1000 + 1.2,
+    ]
+    x, y, z = result["frameInMesh"]["topNormal"]
+    assert result["frameInSource"]["anchor"] == pytest.approx(expected_anchor)
+    assert result["frameInSource"]["topNormal"] == pytest.approx([x, -z, y])
+
+
+def test_placement_stays_readable_after_the_mesh_is_deleted(context, confirm, order, run_cli):
+    confirm()
+    discard_mesh(context, order)
+
+    result = json.loads(run_cli("show-placement", order.id).stdout)
+
+    assert result["placement"]["rotationDeg"] == 12
+    assert result["frameInMesh"]["surfaceNormal"][2] > 0.7
+
+
+def test_reopening_unlocks_the_last_choice_and_emails_the_player(
+    confirm, run_cli, read_placement, order, reload_order, mailer
+):
+    confirmed = confirm().json()
+
+    run_cli("reopen-placement", order.id)
+
+    assert read_placement().json() == {**confirmed, "confirmedAt": None}
+    assert reload_order(order).status == "ready_to_place"
+    assert [email.recipient for email in mailer.messages] == [order.email]
+
+
+def test_reopened_placement_can_be_confirmed_again(confirm, reopen, read_placement):
+    confirm()
+    reopen()
+
+    confirm(tiltDeg=3)
+
+    assert read_placement().json()["tiltDeg"] == 3
+
+
+def test_republishing_discards_a_reopened_placement(
+    context, order, confirm, reopen, read_placement
+):
+    confirm()
+    reopen()
+
+    publish_sample(context, order)
+
+    assert read_placement().status_code == 404
+
+
+def test_reopening_is_refused_from_printing_on(confirm, reopen, order, run_cli):
+    confirm()
+    run_cli("set-status", order.id, "printing")
+
+    response = reopen()
+
+    assert (response.status_code, response.json()["error"]) == (409, "invalid_status")
+
+
+def test_reopening_is_refused_without_a_mesh(context, confirm, reopen, order):
+    confirm()
+    discard_mesh(context, order)
+
+    assert reopen().json()["error"] == "mesh_deleted"
