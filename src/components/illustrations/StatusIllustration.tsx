@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
-import { radii, type Tone, toneColors, useColors } from '../../theme';
+import { radii, sizes, type Tone, toneColors, useColors } from '../../theme';
 import { Icon, type IconGlyph } from '../ui';
 import { Violin } from './Violin';
 
@@ -23,12 +23,18 @@ export function StatusIllustration({
 }: StatusIllustrationProps): ReactElement {
   const colors = useColors();
   const clipId = useId();
+  // On a short screen, the full size would push the message out of view.
+  const scale = useWindowDimensions().height < sizes.shortScreenHeight ? 0.6 : 1;
   const foreground = colors[toneColors[tone].foreground];
   const background = colors[toneColors[tone].background];
 
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      >
         <Defs>
           <ClipPath id={clipId}>
             <Circle {...DISC} />
@@ -44,7 +50,11 @@ export function StatusIllustration({
       <View
         style={[
           styles.badge,
-          { backgroundColor: foreground, borderColor: colors.background },
+          {
+            backgroundColor: foreground,
+            borderColor: colors.background,
+            transform: [{ scale }],
+          },
         ]}
       >
         <Icon glyph={icon} color="background" size={30} />
@@ -56,8 +66,9 @@ export function StatusIllustration({
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    right: 22,
-    bottom: 8,
+    right: '9%',
+    bottom: '4%',
+    transformOrigin: 'right bottom',
     width: 72,
     height: 72,
     borderWidth: 5,

@@ -1,19 +1,18 @@
 import { type ReactElement, useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { brandColors, radii, spacing } from '../../theme';
+import { brandColors, radii, sizes, spacing } from '../../theme';
 import { Violin } from '../illustrations/Violin';
 import { Text } from '../ui';
 
 const SOUND_RING_RADII = [64, 104, 144, 184];
-// Below these window heights, the header would push the code field out of view.
 const MIN_HEIGHT_FOR_FULL_HEADER = 700;
-const MIN_HEIGHT_FOR_HEADER = 600;
 
 export function BrandHeader({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const gradientId = useId();
   const { height } = useWindowDimensions();
-  if (height < MIN_HEIGHT_FOR_HEADER) {
+  // On a short screen, the header would push the code field out of view.
+  if (height < sizes.shortScreenHeight) {
     return null;
   }
   const isScreenShort = height < MIN_HEIGHT_FOR_FULL_HEADER;
