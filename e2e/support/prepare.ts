@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { writePhoneFile, writeStoredSlice } from './phoneStorage';
 import { SAMPLE_PATHS } from './upload';
 
 /** From Order Home, with the board not yet prepared, to "Who is being scanned?". */
@@ -38,19 +38,6 @@ export async function retakePass(phone, passNumber) {
   await phone.tap(`Only pass ${passNumber}`);
 }
 
-/** Runs in the page. Writes to the IndexedDB store behind the preview's private directory. */
-function writeBlob([path, base64]) {
-  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-  return new Promise((resolve) => {
-    const request = indexedDB.open('keyval-store');
-    request.onsuccess = () => {
-      const transaction = request.result.transaction('keyval', 'readwrite');
-      transaction.objectStore('keyval').put(new Blob([bytes]), path);
-      transaction.oncomplete = () => resolve(null);
-    };
-  });
-}
-
 /**
  * Gives the started session two recordings without using the camera, valid unless `passes`
  * overrides their fields, and relaunches the app on Order Home.
@@ -62,8 +49,7 @@ export async function storeRecordings(phone, passes = [{}, {}], sessionFields = 
   for (const [index, fields] of passes.entries()) {
     const passNumber = index + 1;
     const path = `scans/${session.id}/pass-${passNumber}.mp4`;
-    const video = await readFile(SAMPLE_PATHS[passNumber], 'base64');
-    await phone.page.evaluate(writeBlob, [path, video]);
+    await writePhoneFile(phone, path, SAMPLE_PATHS[passNumber]);
     session.passes[passNumber] = {
       path,
       durationS: 30,
@@ -72,12 +58,6 @@ export async function storeRecordings(phone, passes = [{}, {}], sessionFields = 
       ...fields,
     };
   }
-  await phone.page.evaluate((json) => {
-    const key = 'storage:persist:spalla';
-    localStorage.setItem(
-      key,
-      JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), scans: json })
-    );
-  }, JSON.stringify(scans));
+  await writeStoredSlice(phone, 'scans', scans);
   await phone.launch();
 }

@@ -39,7 +39,7 @@ export function PrintSheetScreen({
         <>
           {isScanNext && !isBoardPrepared && (
             <Text variant="overlayCaption" color="textSecondary" align="center">
-              Follow the four steps, then tick the box.
+              Tick the box after the last step.
             </Text>
           )}
           {isScanNext ? (

@@ -50,7 +50,7 @@ export function ScanSubjectScreen({
         <>
           {choice === null && (
             <Text variant="overlayCaption" color="textSecondary" align="center">
-              Choose who is being scanned to continue.
+              Choose Me or Someone else.
             </Text>
           )}
           <Button

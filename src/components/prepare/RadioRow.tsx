@@ -36,8 +36,11 @@ export function RadioRow({
 
 const useStyles = createStylesHook((colors) => ({
   ring: {
-    width: 26,
-    height: 26,
+    width: 24,
+    height: 24,
+    // Leaves the title room for its longest word at 200% text size on a small phone.
+    marginLeft: -12,
+    marginRight: -4,
     padding: 4,
     borderWidth: 2,
     borderRadius: radii.pill,

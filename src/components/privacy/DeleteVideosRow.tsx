@@ -85,7 +85,7 @@ export function DeleteVideosRow({
         isVisible={isConfirming}
         isDestructive
         isBusy={deletion.isPending}
-        title="Delete your videos?"
+        title={deletion.isError ? 'We couldn’t send your request' : 'Delete your videos?'}
         message={`${describeConsequence(data)} Deleting can’t be undone.`}
         confirmLabel="Delete videos"
         cancelLabel={deletion.isError ? 'Close' : 'Keep them'}
@@ -107,7 +107,6 @@ export function DeleteVideosRow({
             isAlert
             icon={CloudAlert}
             tone="danger"
-            title="We couldn’t send your request"
             message="Any videos you sent may still be stored. Please try again."
           />
         )}

@@ -46,7 +46,9 @@ export function RemoveOrderRow({
         isVisible={isConfirming}
         isDestructive
         isBusy={removal.isPending}
-        title="Remove this order?"
+        title={
+          hasRecordings ? 'Remove this order and its unsent scan?' : 'Remove this order?'
+        }
         message="This clears it from this phone only. Your order carries on, and any videos you sent are kept until their deletion date. To open it again, use the code in your order email."
         confirmLabel="Remove order"
         cancelLabel="Keep it"

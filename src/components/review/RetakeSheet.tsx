@@ -29,10 +29,6 @@ export function RetakeSheet({
       onClose={onClose}
       footer={<Button label="Cancel" variant="link" onPress={onClose} />}
     >
-      <Text color="textSecondary">
-        If anything has moved, retake both, so that they match. What you retake is deleted
-        now.
-      </Text>
       <View>
         {passNumbers.map((passNumber) => (
           <View key={passNumber}>
@@ -52,6 +48,10 @@ export function RetakeSheet({
           onPress={() => onRetake(PASS_NUMBERS)}
         />
       </View>
+      <Text variant="caption" color="textSecondary">
+        The two passes must match, so retake both if anything has moved. The old recording
+        is deleted straight away.
+      </Text>
     </BottomSheet>
   );
 }

@@ -46,14 +46,13 @@ const ISSUE_NOTICES: Record<PassIssue, NoticeProps> = {
     icon: EyeOff,
     tone: 'danger',
     title: 'Board not seen enough',
-    message: `needs a clear view of the board for ${MIN_BOARD_COVERAGE_PCT}% of the time. Stay a metre away, move slowly and keep all of it in the picture.`,
+    message: `needs a clear view of the board for ${MIN_BOARD_COVERAGE_PCT}% of the time. Move slowly, a metre away, with all of it in view.`,
   },
   short_arc: {
     icon: Footprints,
     tone: 'accent',
     title: 'The arc was short',
-    message:
-      'covers only part of the arc. A full arc shows more of the shoulder, for a better fit.',
+    message: 'covers only part of the arc. A full one gives a better fit.',
   },
 };
 
