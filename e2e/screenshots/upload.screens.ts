@@ -54,7 +54,6 @@ test('upload in progress', async ({ phone, page, capture }) => {
   });
   await phone.setSwitch('reply', 'normal');
   await phone.setSwitch('uploadSpeed', 'unlimited');
-  await phone.tap('Try now');
   await expect(phone.getText('Both passes have arrived')).toBeVisible();
   await capture('upload-checking');
 

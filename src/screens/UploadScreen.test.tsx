@@ -139,6 +139,18 @@ test('once processing has started, the recordings go only on confirmation', asyn
   expect(await listSessionFiles(phone)).toEqual([]);
 });
 
+test('a missing recording offers no retake once processing has started', async () => {
+  phone.order.status = 'processing';
+  await phone.blobs.remove(phone.session.passes[1].path);
+
+  await openUploadScreen();
+
+  expect(
+    screen.getByRole('heading', { name: 'We’ve already started' })
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Retake/ })).toBeNull();
+});
+
 test('a 401 on a chunk signs out and keeps the recordings', async () => {
   refuseRequests(phone, 'PUT', 401, 'unauthorised');
   await launchApp(phone);

@@ -20,8 +20,8 @@ export function UploadDoneView({ onBack }: { onBack(): void }): ReactElement {
             leading={<IconTile icon={Mail} />}
           />
           <ListRow
-            title="The videos left this phone"
-            subtitle="We use them only for your rest."
+            title="Removed from this phone"
+            subtitle="Our copy is only for your rest."
             leading={<IconTile icon={ShieldCheck} />}
           />
         </ListCard>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { PASS_NUMBERS } from '../../domain/scanSession';
-import { useOrderId } from '../../hooks/useOrder';
+import { useOrder, useOrderId } from '../../hooks/useOrder';
 import { useUploadQueue } from '../../hooks/useUpload';
 import { useServices } from '../../services';
 import { useAppDispatch } from '../../store/hooks';
@@ -28,11 +28,12 @@ export function UploadFailureView({
   const { crashReporter } = useServices();
   const dispatch = useAppDispatch();
   const orderId = useOrderId();
+  const { data: order } = useOrder();
   const queue = useUploadQueue();
   const [dialog, setDialog] = useState<RecoveryAction | null>(null);
   const closeDialog = (): void => setDialog(null);
 
-  const { icon, tone, title, message, actions } = presentFailure(failure);
+  const { icon, tone, title, message, actions } = presentFailure(failure, order);
   const passNumbers = 'passNumber' in failure ? [failure.passNumber] : PASS_NUMBERS;
   const passName = `pass ${passNumbers.join(' and ')}`;
 

@@ -2,11 +2,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { useUploadQueue } from '../../hooks/useUpload';
 import type { UploadProgress } from '../../upload/status';
 import { Notice } from '../ui';
 import { PHASE_PRESENTATIONS } from './progressPresentation';
 
 function RetryNotice({ retryAtMs }: { retryAtMs: number }): ReactElement {
+  const queue = useUploadQueue();
   const remainingS = useSecondsUntil(retryAtMs);
   return (
     <Notice
@@ -14,6 +16,7 @@ function RetryNotice({ retryAtMs }: { retryAtMs: number }): ReactElement {
       tone="accent"
       title={remainingS > 0 ? `Trying again in ${remainingS} s` : 'Trying again now'}
       message="We can’t get through just now. Your scan is safe on this phone."
+      action={{ label: 'Try now', onPress: () => queue.retry() }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useOrder } from '../../hooks/useOrder';
 import { useUploadStatus } from '../../hooks/useUpload';
 import {
   getOverallFraction,
@@ -42,6 +43,7 @@ export function UploadProgressCard({
   onPress,
 }: UploadProgressCardProps): ReactElement | null {
   const status = useUploadStatus();
+  const { data: order } = useOrder();
   if (isInProgress(status)) {
     return (
       <ListCard>
@@ -52,7 +54,7 @@ export function UploadProgressCard({
   if (status.phase !== 'failed') {
     return null;
   }
-  const { icon, tone, title } = presentFailure(status.failure);
+  const { icon, tone, title } = presentFailure(status.failure, order);
   return (
     <ListCard>
       <ListRow

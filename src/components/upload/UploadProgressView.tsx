@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PASS_NUMBERS, type PassNumber } from '../../domain/scanSession';
-import { useUploadQueue } from '../../hooks/useUpload';
 import { spacing } from '../../theme';
 import { getOverallFraction, type UploadProgress } from '../../upload/status';
 import {
@@ -56,7 +55,6 @@ export function UploadProgressView({
   progress,
   onBack,
 }: UploadProgressViewProps): ReactElement {
-  const queue = useUploadQueue();
   const { title, tone, caption: phaseCaption } = PHASE_PRESENTATIONS[progress.phase];
   const fraction = getOverallFraction(progress);
   const caption = formatRemainingTime(progress) ?? phaseCaption;
@@ -66,13 +64,7 @@ export function UploadProgressView({
     <Screen
       title="Sending your scan"
       onBack={onBack}
-      footer={
-        progress.phase === 'retrying' ? (
-          <Button label="Try now" variant="secondary" onPress={() => queue.retry()} />
-        ) : (
-          <Button label="Back to your order" variant="secondary" onPress={onBack} />
-        )
-      }
+      footer={<Button label="Back to your order" variant="secondary" onPress={onBack} />}
     >
       <Card style={styles.ringCard}>
         <ProgressRing

@@ -7,6 +7,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Timer from 'lucide-react-native/icons/timer';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { RejectionReason } from '../../api/uploads';
+import { isScanAllowed, type Order } from '../../domain/order';
 import type { PassNumber } from '../../domain/scanSession';
 import type { Tone } from '../../theme';
 import type { UploadFailure } from '../../upload/failures';
@@ -67,7 +68,7 @@ function presentRejection(
   }
 }
 
-export function presentFailure(failure: UploadFailure): FailurePresentation {
+function presentCause(failure: UploadFailure): FailurePresentation {
   switch (failure.kind) {
     case 'rejected':
       return presentRejection(failure.passNumber, failure.reason);
@@ -134,4 +135,18 @@ export function presentFailure(failure: UploadFailure): FailurePresentation {
         actions: ['retry', 'contact_support'],
       };
   }
+}
+
+/** Once the order accepts no new scan, says so instead of suggesting a new recording. */
+export function presentFailure(
+  failure: UploadFailure,
+  order: Order | undefined
+): FailurePresentation {
+  const presentation = presentCause(failure);
+  const suggestsRecording = presentation.actions.some(
+    (action) => action === 'retake' || action === 'scan_again'
+  );
+  return order && !isScanAllowed(order) && suggestsRecording
+    ? presentCause({ kind: order.cancelledAt ? 'order_cancelled' : 'processing_started' })
+    : presentation;
 }
