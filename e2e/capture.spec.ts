@@ -1,28 +1,17 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
-import {
-  allowCamera,
-  getStartButton,
-  readRecording,
-  recordPass,
-  recordScan,
-} from './support/capture';
+import { listTrackTypes } from '../dev/headless/videos';
+import { allowCamera, getStartButton, recordPass, recordScan } from './support/capture';
 import { ROOT_DIRECTORY } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { readPhoneFile } from './support/phoneStorage';
 import { walkToCamera } from './support/prepare';
 
 const SAMPLE_CLIP_PATH = `${ROOT_DIRECTORY}/dev/samples/arc.mp4`;
 
-function probeFile(path) {
-  const json = execFileSync('ffprobe', [
-    ...['-v', 'error', '-of', 'json', '-show_entries'],
-    ...['stream=codec_type:format=duration', path],
-  ]);
-  const { streams, format } = JSON.parse(json.toString());
-  return {
-    trackTypes: streams.map((stream) => stream.codec_type),
-    durationS: Number(format.duration),
-  };
+function probeDurationS(path) {
+  const options = ['-v', 'error', '-show_entries', 'format=duration', '-of', 'csv=p=0'];
+  return Number(execFileSync('ffprobe', [...options, path]));
 }
 
 /** Returns a saved pass, with the tracks and the duration that ffprobe finds in its file. */
@@ -34,8 +23,11 @@ async function probePass(phone, passNumber) {
   await expect.poll(readPass).not.toBeNull();
   const pass = await readPass();
   const path = test.info().outputPath(`pass-${passNumber}.mp4`);
-  writeFileSync(path, await readRecording(phone, pass.path));
-  return { pass, file: probeFile(path) };
+  writeFileSync(path, await readPhoneFile(phone, pass.path));
+  return {
+    pass,
+    file: { trackTypes: await listTrackTypes(path), durationS: probeDurationS(path) },
+  };
 }
 
 test.beforeEach(async ({ phone, staff }) => {
@@ -90,7 +82,7 @@ test('acceptance check 7: a camera source with sound is saved without it', async
     ...['-v', 'error', '-i', SAMPLE_CLIP_PATH, '-f', 'lavfi', '-i', 'sine=duration=30'],
     ...['-c:v', 'copy', '-c:a', 'aac', sourcePath],
   ]);
-  expect(probeFile(sourcePath).trackTypes).toEqual(['video', 'audio']);
+  expect(await listTrackTypes(sourcePath)).toEqual(['video', 'audio']);
   await phone.setSwitch('cameraSource', 'your own');
   await allowCamera(phone);
   await page.getByLabel('Video for the camera').setInputFiles(sourcePath);

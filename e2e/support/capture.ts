@@ -55,22 +55,3 @@ export async function recordScan(phone) {
   await recordPass(phone, 1);
   await recordPass(phone, 2);
 }
-
-/** Reads a file of the preview's private directory, which is an IndexedDB store. */
-export async function readRecording(phone, path) {
-  const dataUrl = await phone.page.evaluate(async (key) => {
-    const waitForResult = (request) =>
-      new Promise<any>((resolve, reject) => {
-        request.onsuccess = request.onload = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-      });
-    const database = await waitForResult(indexedDB.open('keyval-store'));
-    const blob = await waitForResult(
-      database.transaction('keyval').objectStore('keyval').get(key)
-    );
-    const reader = new FileReader();
-    reader.readAsDataURL(blob);
-    return waitForResult(reader);
-  }, path);
-  return Buffer.from(dataUrl.split(',')[1], 'base64');
-}

@@ -1,7 +1,7 @@
 // Reads and writes the preview's private directory, an IndexedDB store, and its persisted state.
 import { readFile } from 'node:fs/promises';
 
-/** Runs in the page. Calls one method of the object store, with an optional file to write. */
+/** Runs in the page. Calls one method of the object store, with files as base64. */
 async function callFileStore({ method, path, base64 }) {
   const waitForResult = (request) =>
     new Promise((resolve, reject) => {
@@ -11,13 +11,27 @@ async function callFileStore({ method, path, base64 }) {
   const blob = base64 && (await (await fetch(`data:video/mp4;base64,${base64}`)).blob());
   const database = await waitForResult(indexedDB.open('keyval-store'));
   const store = database.transaction('keyval', 'readwrite').objectStore('keyval');
-  return waitForResult(store[method](blob, path));
+  const result = await waitForResult(
+    blob ? store[method](blob, path) : store[method](path)
+  );
+  if (result instanceof Blob) {
+    const reader = new FileReader();
+    reader.readAsDataURL(result);
+    await new Promise((resolve) => (reader.onload = resolve));
+    return reader.result.split(',')[1];
+  }
+  return result;
 }
 
 /** Copies the local file at `sourcePath` to `path` in the private directory. */
 export async function writePhoneFile(phone, path, sourcePath) {
   const base64 = await readFile(sourcePath, 'base64');
   await phone.page.evaluate(callFileStore, { method: 'put', path, base64 });
+}
+
+export async function readPhoneFile(phone, path) {
+  const base64 = await phone.page.evaluate(callFileStore, { method: 'get', path });
+  return Buffer.from(base64, 'base64');
 }
 
 export async function listScanFiles(phone) {

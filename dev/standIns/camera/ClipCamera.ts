@@ -26,7 +26,9 @@ function waitForPoll(minDelayMs = 0): Promise<void> {
 export class ClipCamera {
   private readonly canvas = new OffscreenCanvas(FRAME_WIDTH, FRAME_HEIGHT);
   private readonly context = this.canvas.getContext('2d', { willReadFrequently: true })!;
+  /** Null while a clip is loading. */
   private clip: Clip | null = null;
+  private sampleCount = 0;
   private latest: {
     pictureId: string;
     runCount: number;
@@ -46,13 +48,15 @@ export class ClipCamera {
     const { video } = this;
     URL.revokeObjectURL(video.src);
     video.src = URL.createObjectURL(clip.file);
-    this.clip = clip;
+    this.clip = null;
     this.clock.videoTimeS = 0;
     await new Promise((resolve, reject) => {
-      video.onloadeddata = resolve;
+      // Until a frame has been presented, drawImage draws nothing, even after `loadeddata`.
+      video.requestVideoFrameCallback(resolve);
       video.onerror = () =>
         reject(new Error(`Cannot play the clip: ${video.error?.message}`));
     });
+    this.clip = clip;
   }
 
   /** Calls `onSample` until `signal` is aborted, using at most half of the main thread. */
@@ -62,10 +66,11 @@ export class ClipCamera {
   ): Promise<void> {
     while (!signal.aborted) {
       const startMs = performance.now();
-      if (this.video.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA) {
+      if (this.clip) {
         const timestampS = this.advanceClock();
         const headingDeg = this.readHeading();
         onSample({ timestampS, headingDeg, analysis: await this.analyzePicture() });
+        this.sampleCount += 1;
       }
       await waitForPoll(performance.now() - startMs);
     }
@@ -75,9 +80,11 @@ export class ClipCamera {
     const { blobs, switches } = this.standIn;
     await this.loadClip(clip);
     options.onStarted();
-    // Lets a sample of the first frame through, as the start of the arc.
-    await waitForPoll();
-    this.advanceClock();
+    // The first sample marks the start of the arc, so playback waits for it.
+    const { sampleCount } = this;
+    while (this.sampleCount === sampleCount && !options.stopSignal.aborted) {
+      await waitForPoll();
+    }
     const startS = this.clock.timestampS;
     this.video.playbackRate = Number(switches.get(speedSwitch));
     await this.video.play();

@@ -63,6 +63,11 @@ function getVideoStyle({ offsetX, scale }: Scene): CSSProperties {
     width: `max(100cqw, 100cqh * ${FRAME_WIDTH / FRAME_HEIGHT})`,
     aspectRatio: FRAME_WIDTH / FRAME_HEIGHT,
     transform: `translate(${offsetX * 100 - 50}%, -50%) scale(${scale})`,
+    // Blends the edges of a displaced picture into the backdrop.
+    maskImage:
+      offsetX === 0 && scale === 1
+        ? undefined
+        : 'radial-gradient(closest-side, black 80%, transparent)',
   };
 }
 

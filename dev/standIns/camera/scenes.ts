@@ -16,7 +16,7 @@ export const SCENES: Record<(typeof sceneSwitch.options)[number], Scene> = {
   normal: NORMAL_SCENE,
   'no board': { ...NORMAL_SCENE, offsetX: -0.38 },
   'no player': { ...NORMAL_SCENE, offsetX: 0.56 },
-  'too far': { ...NORMAL_SCENE, scale: 0.55 },
+  'too far': { ...NORMAL_SCENE, scale: 0.4 },
   'too dark': { ...NORMAL_SCENE, brightness: 0.3 },
 };
 

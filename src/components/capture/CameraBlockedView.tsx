@@ -13,6 +13,7 @@ import { ContactSupportButton } from '../ContactSupportButton';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
 import { Button, type IconGlyph, Notice, Screen, StateView } from '../ui';
 import { CAPTURE_STEP_LABEL } from './CameraLayout';
+import { useIsCompactScreen } from './panelStyles';
 
 interface BlockerContent {
   icon: IconGlyph;
@@ -90,6 +91,7 @@ export function CameraBlockedView({
 }: CameraBlockedViewProps): ReactElement {
   const { openSettings } = useServices();
   const { icon, title, message, action } = BLOCKER_CONTENT[blocker];
+  const isCompact = useIsCompactScreen();
   const isExplainer = action === 'request';
 
   return (
@@ -113,7 +115,9 @@ export function CameraBlockedView({
     >
       <StateView
         illustration={
-          <StatusIllustration icon={icon} tone={isExplainer ? 'primary' : 'accent'} />
+          !isCompact && (
+            <StatusIllustration icon={icon} tone={isExplainer ? 'primary' : 'accent'} />
+          )
         }
         title={title}
         message={message}

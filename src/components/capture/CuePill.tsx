@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Cue, CUE_MESSAGES } from '../../capture/cues';
 import { overlayColors } from '../../theme';
 import { Icon, type IconGlyph, Text } from '../ui';
-import { panelStyles } from './panelStyles';
+import { panelStyles, useIsCompactScreen } from './panelStyles';
 
 const CUE_ICONS: Record<Cue, IconGlyph> = {
   too_dark: Lightbulb,
@@ -42,7 +42,11 @@ export function CuePill({ cue }: { cue: Cue }): ReactElement {
   return (
     <View style={[panelStyles.pill, styles.pill, { backgroundColor: getCueColor(cue) }]}>
       <Icon glyph={CUE_ICONS[cue]} color="background" />
-      <Text variant="buttonSmall" color="background" style={styles.message}>
+      <Text
+        variant={useIsCompactScreen() ? 'overlayLabel' : 'button'}
+        color="background"
+        style={styles.message}
+      >
         {CUE_MESSAGES[cue]}
       </Text>
     </View>

@@ -15,7 +15,7 @@ function getMessage({ isRecording, hasSavedPass }: LeaveScanDialogProps): string
   return [
     isRecording && 'The pass you are filming will be lost.',
     hasSavedPass &&
-      'Your finished pass stays saved, but if the player or the book moves, you will need to film both again.',
+      'Your saved pass only counts while the player and the book stay still.',
   ]
     .filter(Boolean)
     .join(' ');

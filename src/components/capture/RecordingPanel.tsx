@@ -64,7 +64,9 @@ function formatPercent(percent: number): string {
 
 export function RecordingPanel(props: RecordingPanelProps): ReactElement {
   const { passNumber, status, overlay, isStopping, onStop } = props;
-  const { boardCoveragePct = 100, arcPct = 0 } = status.readout ?? {};
+  const { elapsedS = 0, boardCoveragePct = 0, arcPct = 0 } = status.readout ?? {};
+  // The first readout rests on a single frame.
+  const hasCoverage = elapsedS > 0;
   const isCompact = useIsCompactScreen();
 
   return (
@@ -85,10 +87,10 @@ export function RecordingPanel(props: RecordingPanelProps): ReactElement {
       </Text>
       <View style={styles.row}>
         <Figure
-          value={status.readout ? formatPercent(boardCoveragePct) : '–'}
+          value={hasCoverage ? formatPercent(boardCoveragePct) : '–'}
           label="board seen"
           align="left"
-          isLow={boardCoveragePct < MIN_BOARD_COVERAGE_PCT}
+          isLow={hasCoverage && boardCoveragePct < MIN_BOARD_COVERAGE_PCT}
         />
         <Touchable
           aria-label="Stop"

@@ -19,13 +19,13 @@ const SETUP_STEPS: Record<PassNumber, string> = {
 };
 
 const COMPACT_SETUP_STEPS: Record<PassNumber, string> = {
-  1: 'Helper or stand at the player’s right, book’s printed side to the camera.',
+  1: 'Helper or stand at the player’s right, board to the camera.',
   2: 'Start at the player’s left.',
 };
 
 interface SetupPanelProps {
   passNumber: PassNumber;
-  status: Pick<GuidanceStatus, 'hasBoard' | 'hasPlayer' | 'hasLight'>;
+  status: GuidanceStatus;
   /** Replaces the heading and disables the button, while the camera gives no picture. */
   unavailableReason?: string;
   isStarting?: boolean;
@@ -36,7 +36,10 @@ function getHeading({ passNumber, status }: SetupPanelProps): string {
   if (passNumber === 2) {
     return RETURN_PROMPT;
   }
-  return status.hasBoard ? 'Ready when you are' : 'Find the board to start';
+  if (!status.hasBoard) {
+    return 'Find the board to start';
+  }
+  return status.cue ? 'Nearly there' : 'Ready when you are';
 }
 
 function CheckTile({ label, isMet }: { label: string; isMet: boolean }): ReactElement {
