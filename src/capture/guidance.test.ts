@@ -30,6 +30,23 @@ describe('the cue', () => {
     expect(runGuidance(1, () => fields).guidance.cue).toBe(expectedCue);
   });
 
+  test('is absent while the first samples settle', () => {
+    expect(runGuidance(0.25).guidance.cue).toBeNull();
+  });
+
+  test('asks for both shoulders when one is outside the picture', () => {
+    const shoulders = [
+      { x: -0.1, y: 0.5 },
+      { x: 0.3, y: 0.5 },
+    ];
+
+    const { guidance } = runGuidance(1, () => ({
+      player: { head: { x: 0.1, y: 0.3 }, shoulders },
+    }));
+
+    expect(guidance.cue).toBe('player_lost');
+  });
+
   test('names the cause, not its symptoms', () => {
     const { guidance } = runGuidance(1, () => ({
       brightness: 0,

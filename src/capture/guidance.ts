@@ -8,6 +8,7 @@ import {
   updatePassProgress,
 } from './passProgress';
 import {
+  DEBOUNCE_S,
   INITIAL_PROBLEM_STATES,
   observeProblems,
   type ProblemStates,
@@ -16,7 +17,8 @@ import {
 
 /** Everything that the camera's samples have shown so far. Time comes from the samples. */
 export interface Guidance {
-  /** Of the latest sample; null before the first. */
+  /** Of the first and the latest sample; null before the first. */
+  firstTimestampS: number | null;
   timestampS: number | null;
   problems: ProblemStates;
   /** The board's four corners. */
@@ -31,6 +33,7 @@ export interface Guidance {
 }
 
 export const INITIAL_GUIDANCE: Guidance = {
+  firstTimestampS: null,
   timestampS: null,
   problems: INITIAL_PROBLEM_STATES,
   board: null,
@@ -61,13 +64,17 @@ export function updateGuidance(
     observeProblems(analysis, pass),
     timestampS - (guidance.timestampS ?? timestampS)
   );
-  const cue = selectCue(problems, pass);
+  const firstTimestampS = guidance.firstTimestampS ?? timestampS;
+  // Until one debounce has passed, the problems reflect their initial state, not the scene.
+  const cue =
+    timestampS - firstTimestampS > DEBOUNCE_S ? selectCue(problems, pass) : null;
   const announcement = guidance.announcement ?? { cue: null, timestampS };
   const isDue = cue !== null && isAnnouncementDue(cue, announcement, timestampS);
 
   return {
     cueToAnnounce: isDue ? cue : null,
     guidance: {
+      firstTimestampS,
       timestampS,
       problems,
       board: updatePointTrack(guidance.board, board && board.corners, timestampS),

@@ -1,4 +1,4 @@
-import { type FrameAnalysis, MIN_BRIGHTNESS } from '../detection';
+import { type FrameAnalysis, MIN_BRIGHTNESS, type Point } from '../detection';
 import { clamp } from '../domain/clamp';
 import { isMovingTooFast, isMovingWrongWay, type PassProgress } from './passProgress';
 
@@ -26,7 +26,7 @@ interface ProblemState {
 export type ProblemStates = Record<Problem, ProblemState>;
 
 /** How long a problem must be observed to become active, and absent to clear. */
-const DEBOUNCE_S = 0.6;
+export const DEBOUNCE_S = 0.6;
 
 function mapProblems(getState: (problem: Problem) => ProblemState): ProblemStates {
   return Object.fromEntries(
@@ -39,6 +39,10 @@ export const INITIAL_PROBLEM_STATES = mapProblems((problem) =>
     ? { level: 1, isActive: true }
     : { level: 0, isActive: false }
 );
+
+function isInsideFrame({ x, y }: Point): boolean {
+  return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+}
 
 export function observeProblems(
   { board, player, brightness }: FrameAnalysis,
@@ -53,7 +57,7 @@ export function observeProblems(
     too_far: board?.issue === 'too_far',
     board_too_steep: board?.issue === 'too_steep',
     blurred: board?.issue === 'blurred',
-    player_lost: player === null,
+    player_lost: !player?.shoulders.every(isInsideFrame),
   };
 }
 

@@ -124,7 +124,7 @@ describe('a fault during pass 2', () => {
         phone.switches.set(freeSpaceSwitch, '300 MB');
         return failRecorder(phone);
       },
-      /ran out of space/,
+      /Your phone is full/,
     ],
     [
       'a camera error',

@@ -104,17 +104,18 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
           </>
         }
         banner={
-          isRecording ? (
-            cue && <CuePill cue={cue} />
-          ) : (
-            <SetupNotice
-              passNumber={passNumber}
-              firstPass={session.passes[1]}
-              loss={loss}
-              cue={cue}
-              onRedoFirstPass={redoFirstPass}
-            />
-          )
+          <>
+            {!isRecording && (
+              <SetupNotice
+                passNumber={passNumber}
+                firstPass={session.passes[1]}
+                loss={loss}
+                hasCue={cue !== null}
+                onRedoFirstPass={redoFirstPass}
+              />
+            )}
+            {cue && <CuePill cue={cue} />}
+          </>
         }
       >
         {isRecording ? (

@@ -3,7 +3,6 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Cue } from '../../capture/cues';
 import { formatClock } from '../../domain/format';
 import {
   getPassFaults,
@@ -16,13 +15,12 @@ import type { PassLoss, PassLossReason } from '../../hooks/usePassRecorder';
 import { spacing } from '../../theme';
 import { ContactSupportButton } from '../ContactSupportButton';
 import { Button, Icon, type IconGlyph, Text, useAnnouncement } from '../ui';
-import { CuePill } from './CuePill';
 import { panelStyles } from './panelStyles';
 
 const LOSS_MESSAGES: Record<PassLossReason, string> = {
   interrupted: 'A call or another app took the camera.',
   backgrounded: 'Filming stops when you leave the app.',
-  storage_full: 'Your phone ran out of space. Free some up first.',
+  storage_full: 'Your phone is full. Free up some space.',
   recorder_failed: 'The camera stopped unexpectedly.',
 };
 
@@ -69,18 +67,19 @@ interface SetupNoticeProps {
   passNumber: PassNumber;
   firstPass: RecordedPass | null;
   loss: PassLoss | null;
-  cue: Cue | null;
+  /** A cue takes the place of the routine messages, but not of a warning. */
+  hasCue: boolean;
   onRedoFirstPass(): void;
 }
 
-/** The one message above the picture before a pass: the most pressing that applies. */
+/** The message above the picture before a pass: the most pressing that applies. */
 export function SetupNotice({
   passNumber,
   firstPass,
   loss,
-  cue,
+  hasCue,
   onRedoFirstPass,
-}: SetupNoticeProps): ReactElement {
+}: SetupNoticeProps): ReactElement | null {
   const [fault] = firstPass ? getPassFaults(firstPass) : [];
   if (loss) {
     return (
@@ -100,8 +99,8 @@ export function SetupNotice({
       />
     );
   }
-  if (cue) {
-    return <CuePill cue={cue} />;
+  if (hasCue) {
+    return null;
   }
   return firstPass ? (
     <InfoPill
