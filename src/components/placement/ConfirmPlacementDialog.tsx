@@ -1,10 +1,12 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { getErrorCode, isOfflineError, isTemporaryError } from '../../api/errors';
 import type { RestPose } from '../../domain/placement/pose';
 import { useConfirmPlacement } from '../../hooks/useConfirmPlacement';
-import { ConfirmDialog, Notice } from '../ui';
+import { ConfirmDialog, useAnnouncement } from '../ui';
 import { PlacementSummary } from './PlacementSummary';
+
+const LOCK_WARNING =
+  'We’ll build your rest to sit here. It locks now, and cannot be changed after printing starts.';
 
 function describeFailure(error: unknown): string {
   if (isOfflineError(error)) {
@@ -37,6 +39,9 @@ export function ConfirmPlacementDialog({
   onClose,
 }: ConfirmPlacementDialogProps): ReactElement {
   const { mutate, reset, isPending, error } = useConfirmPlacement();
+  const title = error ? 'We couldn’t confirm it' : 'Lock this placement?';
+  const message = error ? describeFailure(error) : LOCK_WARNING;
+  useAnnouncement(error && `${title}. ${message}`);
 
   function close(): void {
     reset();
@@ -46,25 +51,15 @@ export function ConfirmPlacementDialog({
   return (
     <ConfirmDialog
       isVisible={isVisible}
-      title="Lock this placement?"
-      message="We’ll build your rest to sit exactly here. It locks now, and cannot be changed after printing starts."
+      title={title}
+      message={message}
       confirmLabel={error ? 'Try again' : 'Confirm and lock'}
       cancelLabel="Keep adjusting"
       isBusy={isPending}
       onConfirm={() => mutate({ meshId, ...pose })}
       onCancel={close}
     >
-      {error ? (
-        <Notice
-          isAlert
-          icon={CloudAlert}
-          tone="danger"
-          title="We couldn’t confirm it"
-          message={describeFailure(error)}
-        />
-      ) : (
-        <PlacementSummary pose={pose} />
-      )}
+      <PlacementSummary pose={pose} />
     </ConfirmDialog>
   );
 }

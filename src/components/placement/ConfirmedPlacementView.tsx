@@ -49,5 +49,5 @@ export function ConfirmedPlacementView({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingBottom: 4 },
+  card: { gap: 10, paddingBottom: 8 },
 });

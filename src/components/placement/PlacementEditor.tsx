@@ -1,22 +1,18 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import Move from 'lucide-react-native/icons/move';
-import Pointer from 'lucide-react-native/icons/pointer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Placement } from '../../api/placement';
-import { isSameAnchor } from '../../domain/placement/pose';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlacementDraft } from '../../hooks/usePlacementDraft';
 import { Button, Card, Notice, Screen, Text } from '../ui';
 import { AngleControl } from './AngleControl';
 import { ConfirmPlacementDialog } from './ConfirmPlacementDialog';
-import { describeAnchor } from './describeAnchor';
 import { NudgeControl } from './NudgeControl';
+import { PositionChip } from './PositionChip';
 import type { ShoulderScene } from './scene/ShoulderScene';
-import { SceneChip } from './SceneChip';
 import { SceneViewer } from './SceneViewer';
 import { ViewControl } from './ViewControl';
 
@@ -84,11 +80,7 @@ export function PlacementEditor({
         />
       )}
       <SceneViewer scene={scene} pose={pose} draft={draft}>
-        {isSameAnchor(pose, scene.suggestedPose) ? (
-          <SceneChip icon={Pointer} label="Suggested position · drag to move" />
-        ) : (
-          <SceneChip icon={Move} label={describeAnchor(pose, scene.suggestedPose)} />
-        )}
+        <PositionChip anchor={pose} suggestedAnchor={scene.suggestedPose} />
       </SceneViewer>
       <Card style={styles.controls}>
         <AngleControl

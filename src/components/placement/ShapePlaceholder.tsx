@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { brandColors, spacing } from '../../theme';
+import { brandColors, sizes, spacing } from '../../theme';
 import { Button, Icon, Text, useAnnouncement } from '../ui';
 import { SceneFrame } from './SceneFrame';
 import { SHAPE_MESSAGES, type ShapeProblem } from './shapeMessages';
@@ -54,7 +54,7 @@ export function MissingShape({ problem, onRetry }: MissingShapeProps): ReactElem
           {message}
         </Text>
         {retryLabel && (
-          <Button label={retryLabel} variant="secondary" onPress={onRetry} />
+          <Button label={retryLabel} style={styles.retry} onPress={onRetry} />
         )}
       </View>
     </SceneFrame>
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: spacing.lg,
   },
+  retry: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   loadingContent: { paddingTop: '32%' },
 });
