@@ -1,7 +1,9 @@
-// Runs the native build steps that need no SDK: autolinking, codegen and a permission audit.
+// Runs the native build steps that need no SDK: autolinking, codegen, a permission audit and
+// a check of the Xcode project's file references.
 const assert = require('node:assert');
 const { execFileSync } = require('node:child_process');
 const { existsSync, readdirSync, readFileSync } = require('node:fs');
+const { IOSConfig } = require('expo/config-plugins');
 const { dependencies } = require('../../package.json');
 
 const EXPECTED_PERMISSIONS = [
@@ -49,6 +51,20 @@ function listMergedPermissions(packageNames) {
     .filter((name) => !removedNames.includes(name))
     .sort();
 }
+
+/** Throws when project.pbxproj does not parse. */
+function listMissingXcodeFiles() {
+  const project = IOSConfig.XcodeUtils.getPbxproj(process.cwd());
+  return Object.values(project.pbxFileReferenceSection())
+    .map(({ path }) => path?.replaceAll('"', ''))
+    .filter((path) => path?.startsWith('Spalla/') && !existsSync(`ios/${path}`));
+}
+
+assert.deepEqual(
+  listMissingXcodeFiles(),
+  [],
+  'The Xcode project references missing files'
+);
 
 const linkedPackages = {
   ios: listLinkedPackages('ios'),
