@@ -25,7 +25,7 @@
         tools:replace="android:allowBackup,android:supportsRtl">
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode|assetsPaths"
             android:exported="true"
             android:launchMode="singleTask"
             android:screenOrientation="portrait"
