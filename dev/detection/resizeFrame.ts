@@ -8,6 +8,12 @@ export interface RgbImage {
   height: number;
 }
 
+interface Tap {
+  first: number;
+  second: number;
+  fraction: number;
+}
+
 /** Maps a point of the frame that resizeFrame made from image back to image pixels. */
 export function mapToImage(point: Point, image: RgbImage): Point {
   const scale = Math.max(image.width / FRAME_WIDTH, image.height / FRAME_HEIGHT);
@@ -17,35 +23,46 @@ export function mapToImage(point: Point, image: RgbImage): Point {
   };
 }
 
-/** Does what the phone's GPU resizer does in 'contain' mode: one bilinear tap a pixel. */
-export function resizeFrame(image: RgbImage): ArrayBuffer {
-  const { pixels, width, height } = image;
-  const frame = new Float32Array(FRAME_WIDTH * FRAME_HEIGHT * 3);
-  for (let row = 0; row < FRAME_HEIGHT; row++) {
-    for (let column = 0; column < FRAME_WIDTH; column++) {
-      const point = { x: (column + 0.5) / FRAME_WIDTH, y: (row + 0.5) / FRAME_HEIGHT };
-      const source = mapToImage(point, image);
-      if (source.x < 0 || source.x > width || source.y < 0 || source.y > height) {
-        continue;
-      }
-      const x = clamp(source.x - 0.5, 0, width - 1);
-      const y = clamp(source.y - 0.5, 0, height - 1);
-      const [left, right] = [Math.floor(x) * 3, Math.ceil(x) * 3];
-      for (let channel = 0; channel < 3; channel++) {
-        const top = Math.floor(y) * width * 3 + channel;
-        const bottom = Math.ceil(y) * width * 3 + channel;
-        const value = interpolate(
-          interpolate(pixels[top + left]!, pixels[top + right]!, x % 1),
-          interpolate(pixels[bottom + left]!, pixels[bottom + right]!, x % 1),
-          y % 1
-        );
-        frame[(row * FRAME_WIDTH + column) * 3 + channel] = value / 255;
-      }
-    }
+/** The two pixels that position lies between, or null when it is outside 0..length. */
+function computeTap(position: number, length: number): Tap | null {
+  if (position < 0 || position > length) {
+    return null;
   }
-  return frame.buffer;
+  const index = clamp(position - 0.5, 0, length - 1);
+  return { first: Math.floor(index), second: Math.ceil(index), fraction: index % 1 };
 }
 
 function interpolate(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
+}
+
+/** Does what the phone's GPU resizer does in 'contain' mode: one bilinear tap a pixel. */
+export function resizeFrame(image: RgbImage): ArrayBuffer {
+  const { pixels, width, height } = image;
+  const columnTaps = Array.from({ length: FRAME_WIDTH }, (_, column) =>
+    computeTap(mapToImage({ x: (column + 0.5) / FRAME_WIDTH, y: 0 }, image).x, width)
+  );
+  const rowTaps = Array.from({ length: FRAME_HEIGHT }, (_, row) =>
+    computeTap(mapToImage({ x: 0, y: (row + 0.5) / FRAME_HEIGHT }, image).y, height)
+  );
+  const sampleRow = (row: number, tap: Tap, channel: number): number =>
+    interpolate(
+      pixels[(row * width + tap.first) * 3 + channel]!,
+      pixels[(row * width + tap.second) * 3 + channel]!,
+      tap.fraction
+    );
+
+  const frame = new Float32Array(FRAME_WIDTH * FRAME_HEIGHT * 3);
+  let offset = 0;
+  for (const rowTap of rowTaps) {
+    for (const columnTap of columnTaps) {
+      for (let channel = 0; rowTap && columnTap && channel < 3; channel++) {
+        const top = sampleRow(rowTap.first, columnTap, channel);
+        const bottom = sampleRow(rowTap.second, columnTap, channel);
+        frame[offset + channel] = interpolate(top, bottom, rowTap.fraction) / 255;
+      }
+      offset += 3;
+    }
+  }
+  return frame.buffer;
 }

@@ -24,8 +24,10 @@ export const BOARD_OUTPUT = {
   brightness: 12,
 } as const;
 
-const MIN_BOARD_SCORE = 0.8;
-const MIN_USABLE_SCORE = 0.5;
+/** High, since a smaller ChArUco pattern can score 0.9 as a partly covered board. */
+const MIN_BOARD_SCORE = 0.98;
+/** Above 0.5, since accepting a scan that the maker cannot use is the costlier error. */
+const MIN_USABLE_SCORE = 0.7;
 /** As a fraction of the board's width: more means that refinement did not converge. */
 const MAX_LAST_CORRECTION = 0.05;
 const MAX_OCCLUDED_SHARE = 0.2;
