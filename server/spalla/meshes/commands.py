@@ -1,4 +1,5 @@
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
@@ -14,6 +15,14 @@ commands = typer.Typer()
 
 _DEFAULTS = PreparationOptions()
 
+
+def _parse_axis(text: str) -> Axis:
+    try:
+        return Axis(text)
+    except ValueError as error:
+        raise typer.BadParameter(f"{text!r} is not one of {', '.join(Axis)}.") from error
+
+
 InputArgument = Annotated[
     Path,
     typer.Argument(metavar="INPUT", exists=True, dir_okay=False, help="A GLB, OBJ or PLY file."),
@@ -23,10 +32,11 @@ OutputArgument = Annotated[
 ]
 UnitsOption = Annotated[Units, typer.Option(case_sensitive=False, help="The units of INPUT.")]
 UpOption = Annotated[
-    Axis, typer.Option(parser=Axis, metavar="AXIS", help="The axis that points up, such as +z.")
+    Axis,
+    typer.Option(parser=_parse_axis, metavar="AXIS", help="The axis that points up, such as +z."),
 ]
 FrontOption = Annotated[
-    Axis, typer.Option(parser=Axis, metavar="AXIS", help="The axis that the chest faces.")
+    Axis, typer.Option(parser=_parse_axis, metavar="AXIS", help="The axis that the chest faces.")
 ]
 LowerCutOption = Annotated[float, typer.Option(help="Lower the neck cut by this distance.")]
 
@@ -42,10 +52,13 @@ def prepare_mesh(
 ) -> None:
     """Write the mesh that publish-mesh would publish, for inspection."""
     options = PreparationOptions(units=units, up=up, front=front, lower_cut_mm=lower_cut_mm)
-    _check_output_directory(output_path)
     if output_path.exists() and output_path.samefile(input_path):
         raise DomainError(ErrorCode.INVALID_REQUEST, "OUTPUT must not be the INPUT file.")
-    print_json(run_preparation(input_path, output_path, options))
+    with TemporaryDirectory() as directory:
+        glb_path = Path(directory, "shoulder.glb")
+        summary = run_preparation(input_path, glb_path, options)
+        _write_output(output_path, glb_path.read_bytes())
+    print_json(summary)
 
 
 @commands.command()
@@ -73,14 +86,14 @@ def download_mesh(
     cli_context: typer.Context, order: OrderArgument, output_path: OutputArgument
 ) -> None:
     """Write the published mesh, to which the placement refers."""
-    _check_output_directory(output_path)
     context = get_context(cli_context)
     mesh = load_published_mesh(context, resolve_order_id(context, order))
-    output_path.write_bytes(read_glb(context.media_store, mesh))
+    _write_output(output_path, read_glb(context.media_store, mesh))
 
 
-def _check_output_directory(output_path: Path) -> None:
-    if not output_path.parent.is_dir():
-        raise DomainError(
-            ErrorCode.INVALID_REQUEST, f"The directory {output_path.parent} does not exist."
-        )
+def _write_output(output_path: Path, glb: bytes) -> None:
+    try:
+        output_path.write_bytes(glb)
+    except OSError as error:
+        message = f"Cannot write to {output_path}: {error.strerror}."
+        raise DomainError(ErrorCode.INVALID_REQUEST, message) from error

@@ -73,6 +73,15 @@ def test_discarded_mesh_is_reported_deleted_and_then_erased(context, order, get,
     assert media_store.list_keys("meshes/") == []
 
 
+def test_unwritable_output_is_reported(context, order, run_cli, tmp_path):
+    publish_sample(context, order)
+
+    result = run_cli("download-mesh", order.id, tmp_path / "missing" / "mesh.glb")
+
+    assert result.exit_code == 1
+    assert "Cannot write to" in result.stderr
+
+
 def test_staff_download_the_published_mesh(context, order, staff_client, run_cli, tmp_path):
     publish_sample(context, order)
 

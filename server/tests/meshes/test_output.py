@@ -70,6 +70,15 @@ def test_neck_that_staff_cropped_is_closed(prepare):
     assert find_open_edge_heights(prepare(cropped).glb).max() < -200
 
 
+def test_steeply_slanted_crop_keeps_the_collarbone(prepare):
+    cropped = build_mannequin().slice_plane([0, 62, -12], [0, -1, -0.6])
+
+    published = scans.read_in_source_space(prepare(cropped))
+
+    left_shoulder = build_mannequin().vertices[scans.get_left_shoulder_mask()]
+    assert scans.measure_distances(published, left_shoulder).max() < 0.5
+
+
 def test_dense_source_is_reduced_within_half_a_millimetre(prepare):
     source = build_mannequin().subdivide()
 

@@ -125,7 +125,8 @@ def _build_correction(stated: PreparationOptions, found: PreparationOptions) -> 
         return MeshRefusedError(
             RefusalCause.IMPLAUSIBLE_SIZE,
             f"Implausible size with units {stated.units}. "
-            f"The mesh has the size of a person with units {found.units}.",
+            f"The mesh has the size of a person with units {found.units}; "
+            "use those only if it was scaled to them from the board.",
         )
     return MeshRefusedError(
         RefusalCause.WRONG_AXIS,

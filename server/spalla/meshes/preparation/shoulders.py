@@ -6,7 +6,7 @@ exist with long hair, a collar or no head, where a narrowest point of the neck m
 Lengths are measured on the player's left, since the book is on their right.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 from scipy import signal
@@ -27,7 +27,7 @@ SHALLOW_RUN = 0.7
 TIP_RUN = 1.1
 MIN_FLARE_MM = 10.0
 # The ratios are fractions of the shoulder width.
-NECK_WIDTH_RATIOS = (0.14, 0.62)
+NECK_WIDTH_RATIOS = (0.08, 0.62)
 TYPICAL_NECK_WIDTH_RATIO = 0.23
 WHOLE_HEAD_HEIGHT_RATIO = 0.3
 MAX_HEAD_HEIGHT_RATIO = 1.4
@@ -116,7 +116,6 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
         NECK_WIDTH_RATIOS[0] * width < neck_width < NECK_WIDTH_RATIOS[1] * width
         and head_height < MAX_HEAD_HEIGHT_RATIO * width
         and upper_base - lower_base < MAX_BASE_HEIGHT_DIFFERENCE_RATIO * width
-        and left.base_height - left.tip_height > MIN_SHOULDER_DROP_RATIO * width
         and right.tip_reach - right.base_reach > MIN_RIGHT_SHOULDER_RATIO * width
     ):
         return None
@@ -128,6 +127,7 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
             (points[:, X] > centre_x + neck_width / 2) & (points[:, Y] < base_height)
         ]
         base_height = beside_neck[:, Y].max(initial=left.tip_height)
+        left = replace(left, base_height=base_height, base_reach=centre_x + neck_width / 2)
 
     body = points[(points[:, Y] > left.tip_height) & (points[:, Y] < base_height + 0.02 * width)]
     inner_shoulder = _select_strip(body, centre_x + neck_width / 2 + 0.08 * width, 0.04 * width)
@@ -167,7 +167,8 @@ def _has_torso_shape(body: FloatArray, left: _Flare, shoulders: Shoulders) -> bo
     depth_ratio = np.ptp(middle[:, Z]) / width
     centre = _select_strip(body, shoulders.neck_base[X], width / 2)
     return bool(
-        abs(bulge) < limits.max_bulge_ratio * width
+        left.base_height - left.tip_height > MIN_SHOULDER_DROP_RATIO * width
+        and abs(bulge) < limits.max_bulge_ratio * width
         and MIN_SHOULDER_DEPTH_RATIO < depth_ratio < limits.max_shoulder_depth_ratio
         and np.ptp(centre[:, Z]) < limits.max_body_depth_ratio * width
     )
