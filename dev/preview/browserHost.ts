@@ -29,7 +29,9 @@ export function createBrowserHost(): StandInHost {
     blobs: { get, set, remove: del, listPaths: () => keys<string>() },
     switches: createBrowserSwitches(),
     readClipboard: () => navigator.clipboard.readText(),
-    openUrl: async (url) => void open(url),
+    openUrl: async (url) => {
+      open(url);
+    },
     logEvent: (message, detail = '') => console.debug(`[phone] ${message}`, detail),
   };
 }

@@ -10,7 +10,6 @@ export const test = base.extend<{ phone: Phone }, { staff: Staff }>({
   phone: ({ page }, provide) => provide(new Phone(page, API_URL)),
   staff: [
     // Playwright reads a fixture's dependencies from this pattern, even when it is empty.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) =>
       provide(new Staff(await runAdmin('create-api-key', randomUUID()))),
     { scope: 'worker' },

@@ -13,8 +13,9 @@ export function useLockoutRemainingS(): number {
   // A layout effect, so that a lockout that ended while the app was closed is never drawn.
   useLayoutEffect(() => {
     if (isLocked) {
-      const checkLockout = (): void =>
-        void dispatch(lockoutChecked({ nowMs: Date.now() }));
+      const checkLockout = (): void => {
+        dispatch(lockoutChecked({ nowMs: Date.now() }));
+      };
       checkLockout();
       const timer = setInterval(checkLockout, TICK_INTERVAL_MS);
       return () => clearInterval(timer);

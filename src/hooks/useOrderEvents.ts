@@ -21,7 +21,7 @@ export function useOrderEvents(): void {
         orderId,
         token,
         onChange: () =>
-          void queryClient.invalidateQueries({ queryKey: getOrderScopeKey(orderId) }),
+          queryClient.invalidateQueries({ queryKey: getOrderScopeKey(orderId) }),
       });
     }
   }, [auth, isAppActive, isOnline, orderId, queryClient, services]);

@@ -13,30 +13,18 @@ function redactBreadcrumb({
 
 /** Copies the allowed fields only, so that a field that the SDK adds later is not sent. */
 function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-  } = event;
   const { os, device } = event.contexts ?? {};
   return {
-    type,
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
+    type: event.type,
+    event_id: event.event_id,
+    timestamp: event.timestamp,
+    level: event.level,
+    platform: event.platform,
+    release: event.release,
+    dist: event.dist,
+    environment: event.environment,
+    sdk: event.sdk,
+    debug_meta: event.debug_meta,
     contexts: {
       os: { name: os?.name, version: os?.version },
       device: { model: device?.model },
@@ -73,7 +61,7 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
     });
   }
   return {
-    captureError: (error) => void Sentry.captureException(error),
+    captureError: (error) => Sentry.captureException(error),
     addBreadcrumb: (category, message) => Sentry.addBreadcrumb({ category, message }),
   };
 }
