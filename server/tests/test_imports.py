@@ -7,8 +7,8 @@ import pytest
 
 from tests.processes import SERVER_DIRECTORY
 
-MEDIA_LIBRARIES = {"av", "cv2", "numpy", "reportlab", "scipy", "trimesh"}
-SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2", "jwt"}
+MEDIA_LIBRARIES = {"av", "cv2", "numpy", "scipy", "trimesh"}
+SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2", "jwt", "reportlab"}
 
 
 @pytest.mark.parametrize(
