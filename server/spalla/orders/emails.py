@@ -54,13 +54,13 @@ def send_rescan_email(context: AppContext, order: Order) -> EmailStatus:
     content = EmailContent(
         subject="We need a new scan of your shoulder",
         heading="Please scan once more",
-        introduction="We could not get a good enough fit from your last scan.",
+        introduction="We need a new scan before we can build your rest.",
         quotation=order.rescan_reason,
         steps=(
             "Open the Spalla app. You do not need a new code.",
             "Record both passes again and send them.",
         ),
-        note="The new scan replaces the old one.",
+        note="The new scan replaces any earlier one.",
     )
     return _send_email(context, order, content)
 

@@ -34,8 +34,13 @@ def request_rescan(context: AppContext, order_id: UUID, request: RescanRequest) 
         order = lock_order(session, order_id)
         require_active(order)
         is_repeat = order.status is OrderStatus.UNLOCKED and order.rescan_reason is not None
-        if not is_repeat:
+        if order.status.is_at_least(OrderStatus.UPLOADED):
             change_status(order, OrderStatus.UNLOCKED)
+        elif not is_repeat:
+            raise DomainError(
+                ErrorCode.INVALID_STATUS,
+                f"Order {order.id} has status {order.status}, so there is no scan to replace.",
+            )
         order.rescan_reason = request.reason
     email_status = send_rescan_email(context, order)
     return RescanResult(order=StaffOrder.model_validate(order), email_status=email_status)

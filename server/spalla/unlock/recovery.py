@@ -5,7 +5,7 @@ from uuid import UUID
 from spalla.context import AppContext
 from spalla.orders.emails import send_new_code_email, send_order_email
 from spalla.orders.schemas import IssuedCode, StaffOrder
-from spalla.orders.service import lock_order
+from spalla.orders.service import lock_order, require_active
 from spalla.orders.status import OrderStatus
 from spalla.unlock.credentials import replace_code, unbind_device
 
@@ -20,6 +20,7 @@ def reset_device(context: AppContext, order_id: UUID) -> StaffOrder:
 def reissue_code(context: AppContext, order_id: UUID) -> IssuedCode:
     with context.begin() as session:
         order = lock_order(session, order_id)
+        require_active(order)
         code = replace_code(context.settings, order)
     # A player who never unlocked the app may not have received the first email's instructions.
     has_unlocked = OrderStatus.UNLOCKED in order.status_dates

@@ -88,7 +88,7 @@ class TestRescan:
 
         assert [first.json()["emailStatus"], second.json()["emailStatus"]] == ["failed", "sent"]
 
-    @pytest.mark.parametrize("status", ["unlocked", "placement_confirmed", "printing"])
+    @pytest.mark.parametrize("status", ["unlocked", "scanned", "placement_confirmed", "printing"])
     def test_other_statuses_are_refused(self, create_order, post_action, status):
         assert post_action(create_order(status=status), "rescan", reason="Dark").status_code == 409
 
@@ -188,6 +188,7 @@ class TestLaterStatuses:
         ("uploaded", "processing", {}),
         ("processing", "rescan", {"reason": "Too dark."}),
         ("printing", "status", {"status": "shipped"}),
+        ("unlocked", "code", {}),
     ],
 )
 def test_cancelled_order_does_not_change(create_scanned_order, post_action, status, action, body):
