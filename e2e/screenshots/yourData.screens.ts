@@ -55,7 +55,7 @@ test('data with a failing connection', async ({ phone, capture }) => {
   await phone.tap('Delete videos');
   await expect(phone.getText('We couldn’t send your request')).toBeVisible();
   await capture('data-request-failed');
-  await phone.getText('Close').click();
+  await phone.tap('Not now');
   await phone.setSwitch('network', 'offline');
   await capture('data-offline');
 });

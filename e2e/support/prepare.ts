@@ -43,7 +43,7 @@ export async function retakePass(phone, passNumber) {
  * overrides their fields, and relaunches the app on Order Home.
  */
 export async function storeRecordings(phone, passes = [{}, {}], sessionFields = {}) {
-  await expect(phone.getButton(/^(Next|Send your scan)$/)).toBeVisible();
+  await expect(phone.getButton('Next')).toBeVisible();
   const scans = await phone.readStoredSlice('scans');
   const session = Object.assign(Object.values(scans)[0], sessionFields);
   for (const [index, fields] of passes.entries()) {

@@ -1,4 +1,3 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -11,13 +10,27 @@ import {
 } from '../../domain/storedData';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVideoDeletion } from '../../hooks/useVideoDeletion';
-import { ConfirmDialog, IconTile, ListRow, Notice, showToast } from '../ui';
+import {
+  ConfirmDialog,
+  IconTile,
+  ListRow,
+  Notice,
+  showToast,
+  useAnnouncement,
+} from '../ui';
 
 const OFFLINE_MESSAGE = 'Connect to the internet to delete your videos.';
 const SUBTITLES = {
   available: undefined,
   pending: 'Already requested',
   nothing_to_delete: 'There are no videos to delete',
+};
+
+const FAILURE_DIALOG_TEXT = {
+  title: 'We couldn’t send your request',
+  message: 'Any videos you sent may still be stored. Please try again.',
+  confirmLabel: 'Try again',
+  cancelLabel: 'Not now',
 };
 
 function describeConsequence(data: StoredData): string {
@@ -49,6 +62,15 @@ export function DeleteVideosRow({
   const availability = getDeletionAvailability(data, localRecordings);
   const isBlockedOffline = !isOnline && availability === 'available';
   const isDisabled = isBlockedOffline || availability === 'nothing_to_delete';
+  const dialogText = deletion.isError
+    ? FAILURE_DIALOG_TEXT
+    : {
+        title: 'Delete your videos?',
+        message: `${describeConsequence(data)} Deleting can’t be undone.`,
+        confirmLabel: 'Delete videos',
+        cancelLabel: 'Keep them',
+      };
+  useAnnouncement(deletion.isError ? FAILURE_DIALOG_TEXT.title : null);
 
   function handlePress(): void {
     if (availability === 'pending') {
@@ -85,10 +107,7 @@ export function DeleteVideosRow({
         isVisible={isConfirming}
         isDestructive
         isBusy={deletion.isPending}
-        title={deletion.isError ? 'We couldn’t send your request' : 'Delete your videos?'}
-        message={`${describeConsequence(data)} Deleting can’t be undone.`}
-        confirmLabel="Delete videos"
-        cancelLabel={deletion.isError ? 'Close' : 'Keep them'}
+        {...dialogText}
         onConfirm={deleteVideos}
         onCancel={() => setIsConfirming(false)}
       >
@@ -101,14 +120,6 @@ export function DeleteVideosRow({
         )}
         {!isOnline && (
           <Notice isAlert icon={WifiOff} tone="danger" message={OFFLINE_MESSAGE} />
-        )}
-        {isOnline && deletion.isError && (
-          <Notice
-            isAlert
-            icon={CloudAlert}
-            tone="danger"
-            message="Any videos you sent may still be stored. Please try again."
-          />
         )}
       </ConfirmDialog>
     </>
