@@ -32,12 +32,6 @@ export async function walkToCamera(phone) {
   await finishBriefing(phone);
 }
 
-/** From Review to Scan Setup. */
-export async function retakePass(phone, passNumber) {
-  await phone.tap(/^Retake/);
-  await phone.tap(`Only pass ${passNumber}`);
-}
-
 /**
  * Gives the started session two recordings without using the camera, valid unless `passes`
  * overrides their fields, and relaunches the app on Order Home.
