@@ -41,7 +41,7 @@ def create_order(
 @commands.command()
 def list_orders(
     cli_context: typer.Context,
-    status: OrderStatus | None = None,
+    status: Annotated[OrderStatus | None, typer.Option(case_sensitive=False)] = None,
     search: Annotated[str | None, typer.Option(help="Part of an email or a reference.")] = None,
     limit: int = 50,
     offset: int = 0,

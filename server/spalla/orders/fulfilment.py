@@ -48,18 +48,19 @@ def request_rescan(context: AppContext, order_id: UUID, request: RescanRequest) 
 
 def update_status(context: AppContext, order_id: UUID, update: StatusUpdate) -> StaffOrder:
     """Advance to `update.status`, or correct its date if the order has already reached it."""
+    status = OrderStatus(update.status)
     with context.begin() as session:
         order = lock_order(session, order_id)
         require_active(order)
         reached_at = _resolve_time(order, update.reached_at) if update.reached_at else None
-        if not order.status.is_at_least(update.status):
-            change_status(order, update.status, reached_at)
+        if not order.status.is_at_least(status):
+            change_status(order, status, reached_at)
         elif reached_at:
-            record_status_date(order, update.status, reached_at)
-        elif order.status is not update.status:
+            record_status_date(order, status, reached_at)
+        elif order.status is not status:
             raise DomainError(
                 ErrorCode.INVALID_STATUS,
-                f"Order {order.id} has status {order.status}, which is past {update.status}. "
+                f"Order {order.id} has status {order.status}, which is past {status}. "
                 "Give a date to correct when it was reached.",
             )
     return StaffOrder.model_validate(order)

@@ -87,7 +87,7 @@ class RescanRequest(StaffRequest):
 
 
 class StatusUpdate(StaffRequest):
-    status: Literal[OrderStatus.PRINTING, OrderStatus.SHIPPED, OrderStatus.DELIVERED]
+    status: Literal["printing", "shipped", "delivered"]
     reached_at: AwareDatetime | date | None = Field(
         default=None, description="A UTC calendar date or a time with its offset. Default: now."
     )

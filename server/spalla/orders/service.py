@@ -38,9 +38,11 @@ def require_active(order: Order) -> None:
 def change_status(order: Order, status: OrderStatus, reached_at: datetime | None = None) -> None:
     """Apply one transition to a locked order. Going back discards the later statuses' dates."""
     if status not in TRANSITIONS[order.status]:
+        allowed = ", ".join(sorted(TRANSITIONS[order.status])) or "none"
         raise DomainError(
             ErrorCode.INVALID_STATUS,
-            f"Order {order.id} has status {order.status} and cannot change to {status}.",
+            f"Order {order.id} has status {order.status} and cannot change to {status}. "
+            f"Allowed next statuses: {allowed}.",
         )
     is_forward = status.is_at_least(order.status)
     order.status = status

@@ -35,7 +35,7 @@ def test_list_orders_filters_by_status(run_cli, create_order):
     create_order()
     uploaded = create_order(status="uploaded")
 
-    output = json.loads(run_cli("list-orders", "--status=uploaded").stdout)
+    output = json.loads(run_cli("list-orders", "--status=Uploaded").stdout)
 
     assert [order["id"] for order in output] == [str(uploaded.id)]
 
@@ -75,6 +75,7 @@ def test_set_status_records_the_date(run_cli, create_order):
 @pytest.mark.parametrize(
     ("arguments", "expected"),
     [
+        (("set-status", "1", "processing"), "Error: status: Input should be 'printing', 'shipped'"),
         (("show-order", "404"), "Error: Order 404 does not exist."),
         ((*CREATE_VIOLA, "--email=nobody"), "Error: email: value is not a valid email address"),
         ((*CREATE_VIOLA, "--size=4/4"), "Error: size '4/4' is not a viola size."),
