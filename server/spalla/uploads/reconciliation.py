@@ -24,7 +24,7 @@ CLOSED_STATUSES = [status for status in OrderStatus if status.is_at_least(OrderS
 
 
 def reconcile_uploads(context: AppContext) -> None:
-    _close_abandoned_scans(context)
+    _discard_abandoned_uploads(context)
     _enqueue_purges(context)
     _enqueue_verifications(context)
     for directory in get_uploads_directory(context.settings.staging_directory).glob("*-*-*-*-*"):
@@ -32,23 +32,25 @@ def reconcile_uploads(context: AppContext) -> None:
             _remove_if_orphaned(context, directory)
 
 
-def _close_abandoned_scans(context: AppContext) -> None:
-    """Discard the incomplete sessions that expired, or that can no longer complete."""
+def _discard_abandoned_uploads(context: AppContext) -> None:
+    """Discard the uploads of incomplete sessions that expired, or that processing stopped.
+
+    The sessions stay incomplete, so that the phone can restart them while uploads are accepted.
+    """
     now = get_current_time()
     candidates = (
         select(Order.id)
         .join(ScanSession)
-        .where(ScanSession.state == ScanState.INCOMPLETE)
+        .where(ScanSession.state == ScanState.INCOMPLETE, ScanSession.expires_at.is_not(None))
         .where(or_(ScanSession.expires_at <= now, Order.status.in_(CLOSED_STATUSES)))
     )
     for order_id in iterate_ids(context, candidates):
         with context.begin() as session:
             order = lock_order(session, order_id)
             scan = scans.find_scan(session, order_id, ScanState.INCOMPLETE)
-            if scans.has_processing_started(order):
-                scans.supersede_scan(session, order_id, ScanState.INCOMPLETE)
-            elif scan and scan.expires_at and scan.expires_at <= now:
-                # The session stays incomplete, so that the phone can restart it.
+            if scan is None or scan.expires_at is None:
+                continue
+            if scan.expires_at <= now or scans.has_processing_started(order):
                 scans.discard_uploads(scan)
 
 

@@ -12,7 +12,7 @@ from spalla.media.store import MediaStoreError
 from spalla.orders.service import lock_order
 from spalla.uploads import scans
 from spalla.uploads.cleanup import purge_discarded_uploads
-from spalla.uploads.models import ScanState, Upload, UploadStatus
+from spalla.uploads.models import Upload, UploadStatus
 from spalla.uploads.rejection import RejectionReason, VideoRejectedError
 from spalla.uploads.service import get_staged_upload
 from spalla.uploads.staging import VerificationRunningError
@@ -89,7 +89,7 @@ def _record_result(
         if not _awaits_verification(upload):
             return
         if scans.has_processing_started(order):
-            scans.supersede_scan(session, order.id, ScanState.INCOMPLETE)
+            scans.discard_uploads(upload.scan)
         elif isinstance(result, RejectionReason):
             upload.status = UploadStatus.REJECTED
             upload.rejection_reason = result

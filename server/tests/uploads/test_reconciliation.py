@@ -1,10 +1,13 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+import pytest
+
 from spalla.clock import get_current_time
-from spalla.orders.fulfilment import start_processing
+from spalla.orders.fulfilment import request_rescan, start_processing
+from spalla.orders.schemas import RescanRequest
 from spalla.uploads.service import get_staged_upload
-from tests.uploads.phone import create_pass, list_staged_ids, list_stored_ids
+from tests.uploads.phone import Phone, create_pass, list_staged_ids, list_stored_ids
 
 
 def start_partial_scan(phone, run_jobs, session_id="first"):
@@ -88,6 +91,22 @@ def test_a_partial_rescan_goes_once_processing_starts(
 
     assert list_stored_ids(context) == sorted(old_ids)
     assert list_staged_ids(context) == []
+
+
+@pytest.mark.parametrize("send", [Phone.send_partial_pass, Phone.send_scan])
+def test_a_rescan_stopped_by_processing_can_be_sent_once_staff_request_one(
+    phone, store_scan, run_jobs, run_periodic_jobs, context, send
+):
+    store_scan("first")
+    send(phone, "second")
+    start_processing(context, phone.order.id)
+    run_jobs()
+    run_periodic_jobs()
+    request_rescan(context, phone.order.id, RescanRequest(reason="Please send your newer scan."))
+
+    new_ids = store_scan("second")
+
+    assert list_stored_ids(context) == sorted(new_ids)
 
 
 def test_a_scan_whose_staged_files_were_lost_can_be_sent_again(
