@@ -5,7 +5,7 @@ import typer
 
 from spalla.cli import OrderArgument, get_context, get_operator_name, print_json, resolve_order_id
 from spalla.orders.schemas import StaffOrder
-from spalla.retention import copies, service
+from spalla.retention import copies, service, stored_items
 from spalla.retention.models import DeletionCause, DeletionStatus
 from spalla.retention.schemas import DeletionFilter, StaffDeletion
 
@@ -20,6 +20,8 @@ def delete_videos(cli_context: typer.Context, order: OrderArgument, yes: YesOpti
     context = get_context(cli_context)
     order_id = resolve_order_id(context, order)
     if not yes:
+        if stored_items.list_stored_items(context, order_id).deletion_requires_rescan:
+            typer.echo("The order has no mesh, so the player will need to scan again.", err=True)
         typer.confirm(f"Permanently delete the videos of order {order}?", abort=True, err=True)
     deletion = service.request_deletion(context, order_id, DeletionCause.STAFF_REQUEST)
     print_json(StaffDeletion.model_validate(deletion))
@@ -38,7 +40,7 @@ def cancel_order(cli_context: typer.Context, order: OrderArgument, yes: YesOptio
 @commands.command()
 def list_deletions(
     cli_context: typer.Context,
-    status: DeletionStatus | None = None,
+    status: Annotated[DeletionStatus | None, typer.Option(case_sensitive=False)] = None,
     limit: int = 50,
     offset: int = 0,
 ) -> None:

@@ -15,6 +15,8 @@ class DeletionCause(StrEnum):
     STAFF_REQUEST = "staff_request"
     SCHEDULE = "schedule"
     CANCELLATION = "cancellation"
+    # Superseded, rejected or expired uploads. Recorded only if their purge fails.
+    CLEANUP = "cleanup"
 
 
 class DeletionStatus(StrEnum):

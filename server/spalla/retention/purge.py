@@ -13,7 +13,7 @@ from spalla.media.store import MediaStoreError
 from spalla.meshes.service import purge_discarded_meshes
 from spalla.orders.notifications import notify_order_changed
 from spalla.orders.service import lock_order
-from spalla.retention.models import Deletion, DeletionStatus
+from spalla.retention.models import Deletion, DeletionCause, DeletionStatus
 from spalla.uploads.cleanup import purge_discarded_uploads
 from spalla.uploads.models import ScanSession, Upload, VideoDownload
 
@@ -48,6 +48,15 @@ def purge_deletion(context: AppContext, deletion_id: UUID) -> None:
     _record_outcome(context, order_id, deletion_id, failure)
 
 
+def purge_unused_uploads(context: AppContext, order_id: UUID) -> None:
+    """Erase superseded, rejected and expired uploads. A failure becomes a listed deletion."""
+    try:
+        purge_discarded_uploads(context, order_id)
+    except (MediaStoreError, OSError) as error:
+        logger.exception("A cleanup failed", extra={"order_id": str(order_id)})
+        _record_failed_cleanup(context, order_id, str(error))
+
+
 def complete_deletions(session: Session, order_id: UUID) -> None:
     """Complete the locked order's purged deletions that wait for no staff copy."""
     purged = select(Deletion).where(
@@ -78,6 +87,22 @@ def _record_outcome(
             deletion.failure_count += 1
             deletion.last_error = failure
         complete_deletions(session, order_id)
+
+
+def _record_failed_cleanup(context: AppContext, order_id: UUID, failure: str) -> None:
+    """An unfinished deletion of the order already covers these uploads and reports failures."""
+    unfinished = select(Deletion.id).filter_by(order_id=order_id, purged_at=None)
+    with context.begin() as session:
+        order = lock_order(session, order_id)
+        if session.scalar(unfinished.limit(1)) is None:
+            deletion = Deletion(
+                order=order,
+                cause=DeletionCause.CLEANUP,
+                status=DeletionStatus.FAILED,
+                failure_count=1,
+                last_error=failure,
+            )
+            session.add(deletion)
 
 
 def _has_unerased_copy(session: Session, deletion: Deletion) -> bool:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from spalla.orders.schemas import StaffRequest
 from spalla.retention.models import DeletionCause, DeletionStatus
 from spalla.schemas import Schema
 
@@ -51,7 +52,7 @@ class StaffDeletion(DeletionRequest):
     last_error: str | None
 
 
-class DeletionFilter(Schema):
+class DeletionFilter(StaffRequest):
     status: DeletionStatus | None = None
     limit: int = Field(default=50, ge=1, le=500)
     offset: int = Field(default=0, ge=0, le=1_000_000)

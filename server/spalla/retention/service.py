@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from spalla.batches import iterate_ids
@@ -11,6 +11,7 @@ from spalla.context import AppContext
 from spalla.errors import DomainError, ErrorCode
 from spalla.meshes.models import Mesh
 from spalla.meshes.service import discard_meshes, find_stored_mesh
+from spalla.orders.emails import send_rescan_email
 from spalla.orders.models import Order
 from spalla.orders.notifications import notify_order_changed
 from spalla.orders.service import change_status, lock_order
@@ -19,7 +20,7 @@ from spalla.retention.models import Deletion, DeletionCause, DeletionStatus
 from spalla.retention.purge import enqueue_purge
 from spalla.retention.schemas import DeletionFilter, StaffDeletion
 from spalla.uploads import scans
-from spalla.uploads.models import ScanState
+from spalla.uploads.models import ScanSession, ScanState
 
 REQUEST_CAUSES = (DeletionCause.PLAYER_REQUEST, DeletionCause.STAFF_REQUEST)
 STATUSES_NEEDING_VIDEOS = (OrderStatus.SCANNED, OrderStatus.UPLOADED, OrderStatus.PROCESSING)
@@ -104,19 +105,25 @@ def _delete_if_due(context: AppContext, order_id: UUID) -> None:
             scans.delete_scan(order, scan)
         discard_meshes(session, order)
         _reset_if_unbuildable(session, order)
-        if order.status is OrderStatus.UNLOCKED and order.rescan_reason is None:
+        needs_rescan_notice = order.status is OrderStatus.UNLOCKED and order.rescan_reason is None
+        if needs_rescan_notice:
             order.rescan_reason = SCAN_EXPIRED_REASON
         deletion = _add_deletion(session, order, DeletionCause.SCHEDULE)
     enqueue_purge(context, deletion.id)
+    if needs_rescan_notice:
+        send_rescan_email(context, order)
 
 
 def _find_current_request(session: Session, order_id: UUID) -> Deletion | None:
     """Return the latest request, unless a scan has started since."""
     if scans.list_active_scans(session, order_id):
         return None
+    has_later_scan = exists().where(
+        ScanSession.order_id == order_id, ScanSession.created_at > Deletion.requested_at
+    )
     return session.scalar(
         select(Deletion)
-        .where(Deletion.order_id == order_id, Deletion.cause.in_(REQUEST_CAUSES))
+        .where(Deletion.order_id == order_id, Deletion.cause.in_(REQUEST_CAUSES), ~has_later_scan)
         .order_by(Deletion.sequence_number.desc())
         .limit(1)
     )

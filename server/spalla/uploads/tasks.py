@@ -3,9 +3,8 @@ from uuid import UUID
 
 from spalla.context import AppContext
 from spalla.jobs import Task
-from spalla.uploads.cleanup import purge_discarded_uploads
 from spalla.uploads.reconciliation import reconcile_uploads
-from spalla.uploads.service import PURGE_TASK, VERIFY_TASK
+from spalla.uploads.service import VERIFY_TASK
 from spalla.uploads.verification import verify_upload
 
 
@@ -13,12 +12,7 @@ def run_verification(context: AppContext, upload_id: str) -> None:
     verify_upload(context, UUID(upload_id))
 
 
-def run_purge(context: AppContext, order_id: str) -> None:
-    purge_discarded_uploads(context, UUID(order_id))
-
-
 TASKS = [
     Task(VERIFY_TASK, run_verification, time_limit=timedelta(minutes=10)),
-    Task(PURGE_TASK, run_purge),
     Task("uploads.reconcile", reconcile_uploads, interval=timedelta(minutes=1)),
 ]

@@ -197,3 +197,19 @@ def test_cancelling_twice_changes_nothing(phone, staff_client):
 
     assert staff_client.post(url).json() == staff_client.post(url).json()
     assert len(staff_client.get("/staff/deletions").json()) == 1
+
+
+def test_the_cli_prompt_says_when_a_new_scan_will_be_needed(phone, store_scan, run_cli):
+    store_scan()
+
+    result = run_cli("delete-videos", phone.order.id)
+
+    assert "need to scan again" in result.stderr
+
+
+def test_a_misspelt_deletion_filter_is_refused(staff_client):
+    assert staff_client.get("/staff/deletions?staus=failed").status_code == 422
+
+
+def test_the_cli_takes_a_deletion_status_in_any_case(run_cli):
+    assert run_cli("list-deletions", "--status", "Failed").exit_code == 0

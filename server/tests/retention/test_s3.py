@@ -5,7 +5,7 @@ import json
 import pytest
 
 from tests.uploads.outage import disconnect_s3
-from tests.uploads.phone import list_staged_ids
+from tests.uploads.phone import create_pass, list_staged_ids
 
 
 @pytest.fixture
@@ -81,3 +81,50 @@ def test_repeating_a_failed_request_retries_it_at_once(phone, fail_deletion, run
     run_jobs()
 
     assert phone.get_deletion()["status"] == "completed"
+
+
+@pytest.fixture
+def fail_cleanup(phone, run_jobs, run_periodic_jobs, s3_store):
+    """Supersede a stored pass, and let its purge fail twice."""
+
+    def fail():
+        phone.send_pass(create_pass(1), "first")
+        run_jobs()
+        with disconnect_s3(s3_store):
+            phone.send_partial_pass("second")
+            run_jobs()
+            run_periodic_jobs()
+
+    return fail
+
+
+def test_a_failed_purge_of_a_superseded_upload_is_listed_once(phone, fail_cleanup, staff_client):
+    fail_cleanup()
+
+    [deletion] = staff_client.get("/staff/deletions?status=failed").json()
+
+    assert (deletion["orderId"], deletion["cause"]) == (str(phone.order.id), "cleanup")
+    assert "S3" in deletion["lastError"]
+
+
+def test_a_failed_cleanup_completes_after_the_outage(
+    fail_cleanup, run_periodic_jobs, staff_client, s3_store
+):
+    fail_cleanup()
+
+    run_periodic_jobs()
+
+    assert [row["status"] for row in staff_client.get("/staff/deletions").json()] == ["completed"]
+    assert list_remains(s3_store) == []
+
+
+def test_a_failed_request_is_not_listed_again_as_a_cleanup(
+    fail_deletion, run_periodic_jobs, staff_client, s3_store
+):
+    fail_deletion()
+
+    with disconnect_s3(s3_store):
+        run_periodic_jobs()
+
+    deletions = staff_client.get("/staff/deletions").json()
+    assert [deletion["cause"] for deletion in deletions] == ["player_request"]

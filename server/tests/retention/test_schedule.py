@@ -178,6 +178,58 @@ def test_a_mesh_is_deleted_when_due_after_the_videos_are_gone(
     assert "deletion date" in order["rescanReason"]
 
 
+def test_a_scheduled_deletion_that_needs_a_new_scan_emails_the_player_once(
+    store_scan, move_clock, run_periodic_jobs, mailer
+):
+    store_scan()
+    move_clock(SCAN_DELETION_TIME)
+
+    run_periodic_jobs()
+    run_periodic_jobs()
+
+    [message] = mailer.messages
+    assert "reached its deletion date" in message.text
+
+
+def test_a_scheduled_deletion_of_a_shipped_order_sends_no_email(
+    store_scan, ship_order, move_clock, run_periodic_jobs, mailer
+):
+    store_scan()
+    ship_order()
+    move_clock(SCAN_DELETION_TIME)
+
+    run_periodic_jobs()
+
+    assert mailer.messages == []
+
+
+def test_a_mail_failure_does_not_stop_a_scheduled_deletion(
+    store_scan, move_clock, run_periodic_jobs, mailer, context
+):
+    store_scan()
+    mailer.is_failing = True
+    move_clock(SCAN_DELETION_TIME)
+
+    run_periodic_jobs()
+
+    assert list_stored_ids(context) == []
+
+
+def test_an_old_request_does_not_report_on_a_later_scan_that_expired(
+    phone, store_scan, download_scan, move_clock, run_periodic_jobs
+):
+    store_scan("first")
+    phone.request_deletion()
+    move_clock(SCANNED_AT + timedelta(minutes=1))
+    store_scan("second")
+    download_scan()
+    move_clock(SCAN_DELETION_TIME)
+
+    run_periodic_jobs()
+
+    assert phone.get_deletion().get("error") == "not_found"
+
+
 def test_a_scheduled_deletion_happens_once_and_lists_the_staff_copies(
     store_scan, download_scan, ship_order, move_clock, run_periodic_jobs, staff_client
 ):
