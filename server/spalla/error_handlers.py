@@ -40,7 +40,11 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        message = describe_validation_errors(error.errors())
+        # FastAPI leaves the body as bytes unless its Content-Type is JSON.
+        if isinstance(error.body, bytes):
+            message = "The body must be JSON, sent with the header Content-Type: application/json."
+        else:
+            message = describe_validation_errors(error.errors())
         return _create_response(DomainError(ErrorCode.INVALID_REQUEST, message))
 
     @app.exception_handler(HTTPException)

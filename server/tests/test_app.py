@@ -7,6 +7,7 @@ from spalla.app import create_app
 from spalla.database import create_database_engine
 from spalla.openapi import OPENAPI_PATH, render_openapi
 from tests.processes import find_free_port
+from tests.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -20,7 +21,7 @@ def test_stopped_database_gives_503(context):
 
     response = TestClient(create_app(replace(context, engine=engine))).get("/health")
 
-    assert (response.status_code, response.json()["error"]) == (503, "unavailable")
+    assert get_error(response) == (503, "unavailable")
 
 
 @pytest.mark.parametrize("path", ["/health", "/missing", "/staff/orders"])
@@ -48,6 +49,14 @@ def test_malformed_request_gets_the_error_body(client, method, path, content, ex
     body = client.request(method, path, content=content, headers=JSON_HEADERS).json()
 
     assert (body["error"], set(body)) == (expected, {"error", "message"})
+
+
+def test_json_sent_as_a_form_gets_a_message_that_names_the_header(client):
+    headers = {"Content-Type": "application/x-www-form-urlencoded"}
+
+    response = client.post("/unlock", content=b'{"code":"AAAABBBBCCCC"}', headers=headers)
+
+    assert "Content-Type: application/json" in response.json()["message"]
 
 
 def test_unexpected_error_gets_the_error_body_without_details(app):
