@@ -1,9 +1,13 @@
+import { getRecordingDirectory } from '../capture/storage';
 import {
   type ConsentRecord,
   getSessionDirectory,
+  PASS_NUMBERS,
   type PassNumber,
   SCANS_DIRECTORY,
+  type ScanSession,
 } from '../domain/scanSession';
+import { getUploadDirectory } from '../domain/upload';
 import type { AppThunk } from './createStore';
 import {
   passesDiscarded,
@@ -61,12 +65,24 @@ export function discardPasses(
   };
 }
 
-/** Removes the directories that an app kill left behind between a discard and its deletion. */
+function listUnusedDirectories(session: ScanSession): string[] {
+  const directories = PASS_NUMBERS.filter(
+    (passNumber) => !session.passes[passNumber]
+  ).map((passNumber) => getRecordingDirectory(session.id, passNumber));
+  return session.isSubmitted
+    ? directories
+    : [...directories, getUploadDirectory(session)];
+}
+
+/** For launch: removes the videos that an app kill left during a recording or a discard. */
 export function removeOrphanScanDirectories(): AppThunk {
   return async (_dispatch, getState, { files }) => {
     const storedIds = await files.listDirectory(SCANS_DIRECTORY);
-    const activeIds = Object.values(getState().scans).map((session) => session.id);
-    const orphanIds = storedIds.filter((id) => !activeIds.includes(id));
-    await Promise.all(orphanIds.map((id) => files.remove(getSessionDirectory(id))));
+    const sessions = Object.values(getState().scans);
+    const directories = storedIds.flatMap((storedId) => {
+      const session = sessions.find(({ id }) => id === storedId);
+      return session ? listUnusedDirectories(session) : getSessionDirectory(storedId);
+    });
+    await Promise.all(directories.map((directory) => files.remove(directory)));
   };
 }
