@@ -5,7 +5,7 @@ from spalla.meshes.preparation.pipeline import prepare_mesh
 
 
 @pytest.fixture
-def prepare(tmp_path):
+def prepare_scan(tmp_path):
     """Export a mesh in millimetres, and run the pipeline on the file."""
 
     def run(mesh, **options):

@@ -29,7 +29,7 @@ def get_head_mask():
     return (y > 125) | ((y > 88) & (z > 45))
 
 
-def rotate(mesh, angle_deg, axis):
+def rotate_mesh(mesh, angle_deg, axis):
     return mesh.apply_transform(rotation_matrix(np.radians(angle_deg), axis))
 
 
@@ -71,7 +71,9 @@ def keep_filmed_faces(mesh):
 
 
 def build_book(centre, yaw_deg=0):
-    return rotate(trimesh.creation.box([155, 230, 25]), yaw_deg, Y_AXIS).apply_translation(centre)
+    return rotate_mesh(trimesh.creation.box([155, 230, 25]), yaw_deg, Y_AXIS).apply_translation(
+        centre
+    )
 
 
 def build_ellipsoid(radii, centre):
@@ -82,7 +84,7 @@ def build_cylinder(radius, start, end):
     return trimesh.creation.cylinder(radius, segment=[start, end])
 
 
-def combine(*meshes):
+def combine_meshes(*meshes):
     return trimesh.util.concatenate(meshes)
 
 
@@ -102,7 +104,7 @@ def build_seated_player():
             build_cylinder(38, [side * 205, -280, -20], [side * 120, -420, 250]),
         )
     ]
-    return combine(
+    return combine_meshes(
         build_mannequin(),
         build_ellipsoid([165, 250, 105], [0, -300, 0]),
         *limbs,

@@ -3,7 +3,15 @@ import pytest
 from scipy.spatial import KDTree
 
 from tests.meshes import scans
-from tests.meshes.scans import X_AXIS, Y_AXIS, Z_AXIS, build_mannequin, combine, rotate, turn_head
+from tests.meshes.scans import (
+    X_AXIS,
+    Y_AXIS,
+    Z_AXIS,
+    build_mannequin,
+    combine_meshes,
+    rotate_mesh,
+    turn_head,
+)
 
 MIN_FACE_CLEARANCE_MM = 4
 
@@ -20,9 +28,9 @@ POSES = {
     "head tilted left": lambda mesh: turn_head(mesh, -30, Z_AXIS),
     "head tilted right": lambda mesh: turn_head(mesh, 30, Z_AXIS),
     "head turned and lowered": lambda mesh: turn_head(turn_head(mesh, 25, X_AXIS), 45, Y_AXIS),
-    "body turned": lambda mesh: rotate(mesh, 25, Y_AXIS),
-    "body leaning sideways": lambda mesh: rotate(mesh, 10, Z_AXIS),
-    "body leaning back": lambda mesh: rotate(mesh, -15, X_AXIS),
+    "body turned": lambda mesh: rotate_mesh(mesh, 25, Y_AXIS),
+    "body leaning sideways": lambda mesh: rotate_mesh(mesh, 10, Z_AXIS),
+    "body leaning back": lambda mesh: rotate_mesh(mesh, -15, X_AXIS),
 }
 
 # Each leaves the head and the left shoulder where the mannequin has them.
@@ -34,12 +42,16 @@ SCANS = {
     "front only, noisy, with holes": lambda mesh: scans.add_noise_and_holes(
         scans.keep_filmed_faces(mesh)
     ),
-    "head detached by a hole": lambda mesh: combine(
+    "head detached by a hole": lambda mesh: combine_meshes(
         scans.keep_below(mesh, 75), scans.keep_above(mesh, 100)
     ),
-    "long hair": lambda mesh: combine(mesh, scans.build_ellipsoid([100, 190, 85], [0, 130, -30])),
-    "collar": lambda mesh: combine(mesh, scans.build_cylinder(68, [0, 20, -12], [0, 75, -5])),
-    "hat": lambda mesh: combine(mesh, scans.build_cylinder(190, [0, 250, 0], [0, 258, 0])),
+    "long hair": lambda mesh: combine_meshes(
+        mesh, scans.build_ellipsoid([100, 190, 85], [0, 130, -30])
+    ),
+    "collar": lambda mesh: combine_meshes(
+        mesh, scans.build_cylinder(68, [0, 20, -12], [0, 75, -5])
+    ),
+    "hat": lambda mesh: combine_meshes(mesh, scans.build_cylinder(190, [0, 250, 0], [0, 258, 0])),
     "whole body on a chair": lambda _: scans.build_seated_player(),
 }
 
@@ -65,26 +77,26 @@ def assert_only_head_removed(prepared, mannequin, tolerance_mm=0.5):
 
 
 @pytest.mark.parametrize("pose", POSES)
-def test_removes_the_head_and_keeps_the_left_shoulder_in_each_pose(prepare, pose):
+def test_removes_the_head_and_keeps_the_left_shoulder_in_each_pose(prepare_scan, pose):
     mannequin = POSES[pose](build_mannequin())
 
-    prepared = prepare(mannequin)
+    prepared = prepare_scan(mannequin)
 
     assert_only_head_removed(prepared, mannequin)
 
 
 @pytest.mark.parametrize("scan", SCANS)
-def test_removes_the_head_and_keeps_the_left_shoulder_of_each_scan(prepare, scan):
-    prepared = prepare(SCANS[scan](build_mannequin()))
+def test_removes_the_head_and_keeps_the_left_shoulder_of_each_scan(prepare_scan, scan):
+    prepared = prepare_scan(SCANS[scan](build_mannequin()))
 
     assert_only_head_removed(prepared, build_mannequin(), tolerance_mm=2)
 
 
 @pytest.mark.parametrize("intruder", INTRUDERS)
-def test_keeps_nothing_but_the_player(prepare, intruder):
+def test_keeps_nothing_but_the_player(prepare_scan, intruder):
     mannequin = build_mannequin()
 
-    prepared = prepare(combine(mannequin, INTRUDERS[intruder]()))
+    prepared = prepare_scan(combine_meshes(mannequin, INTRUDERS[intruder]()))
 
     published = scans.read_in_source_space(prepared)
     assert scans.measure_distances(mannequin, published.vertices[:-1]).max() < 0.5

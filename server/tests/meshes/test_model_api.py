@@ -2,36 +2,33 @@ import pytest
 
 from spalla.meshes.tasks import purge_stale_objects
 from tests.meshes.fixtures import SAMPLE_PATH, discard_mesh, publish_sample
+from tests.responses import get_error
 
 
 @pytest.fixture
-def get(client, order, player_headers):
+def request_model(client, order, player_headers):
     return lambda path="": client.get(
         f"/orders/{order.id}/model{path}", headers=player_headers(order)
     )
 
 
-def get_error(response):
-    return response.status_code, response.json()["error"]
+def test_model_is_not_found_until_published(request_model):
+    assert get_error(request_model()) == (404, "mesh_not_published")
 
 
-def test_model_is_not_found_until_published(get):
-    assert get_error(get()) == (404, "mesh_not_published")
-
-
-def test_model_describes_the_published_mesh(context, order, get):
+def test_model_describes_the_published_mesh(context, order, request_model):
     mesh = publish_sample(context, order)
 
-    model = get().json()
+    model = request_model().json()
 
     assert model["meshUrl"] == f"/orders/{order.id}/model/{mesh.id}"
     assert (model["meshId"], model["format"], model["faceRemoved"]) == (str(mesh.id), "glb", True)
 
 
-def test_download_is_the_glb_and_is_not_cached(context, order, get):
+def test_download_is_the_glb_and_is_not_cached(context, order, request_model):
     mesh = publish_sample(context, order)
 
-    response = get(f"/{mesh.id}")
+    response = request_model(f"/{mesh.id}")
 
     assert response.content == SAMPLE_PATH.read_bytes()
     assert response.headers["Content-Type"] == "model/gltf-binary"
@@ -48,28 +45,30 @@ def test_download_is_refused_to_another_order(context, order, create_order, clie
     assert response.status_code == 409
 
 
-def test_download_of_a_replaced_mesh_reports_republishing(context, order, get):
+def test_download_of_a_replaced_mesh_reports_republishing(context, order, request_model):
     previous = publish_sample(context, order)
     publish_sample(context, order)
 
-    assert get_error(get(f"/{previous.id}")) == (409, "mesh_republished")
+    assert get_error(request_model(f"/{previous.id}")) == (409, "mesh_republished")
 
 
-def test_mesh_is_hidden_during_a_rescan(context, order, get, staff_client):
+def test_mesh_is_hidden_during_a_rescan(context, order, request_model, staff_client):
     publish_sample(context, order)
 
     staff_client.post(f"/staff/orders/{order.id}/rescan", json={"reason": "Blurred"})
 
-    assert get_error(get()) == (404, "mesh_not_published")
+    assert get_error(request_model()) == (404, "mesh_not_published")
 
 
-def test_discarded_mesh_is_reported_deleted_and_then_erased(context, order, get, media_store):
+def test_discarded_mesh_is_reported_deleted_and_then_erased(
+    context, order, request_model, media_store
+):
     publish_sample(context, order)
 
     discard_mesh(context, order)
     purge_stale_objects(context)
 
-    assert get_error(get()) == (404, "mesh_deleted")
+    assert get_error(request_model()) == (404, "mesh_deleted")
     assert media_store.list_keys("meshes/") == []
 
 

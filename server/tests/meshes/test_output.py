@@ -64,25 +64,25 @@ def test_neck_is_closed(prepared):
     assert find_open_edge_heights(prepared.glb).max() < -200
 
 
-def test_neck_that_staff_cropped_is_closed(prepare):
+def test_neck_that_staff_cropped_is_closed(prepare_scan):
     cropped = build_mannequin().slice_plane([0, 62, -12], [0, -1, -0.4])
 
-    assert find_open_edge_heights(prepare(cropped).glb).max() < -200
+    assert find_open_edge_heights(prepare_scan(cropped).glb).max() < -200
 
 
-def test_steeply_slanted_crop_keeps_the_collarbone(prepare):
+def test_steeply_slanted_crop_keeps_the_collarbone(prepare_scan):
     cropped = build_mannequin().slice_plane([0, 62, -12], [0, -1, -0.6])
 
-    published = scans.read_in_source_space(prepare(cropped))
+    published = scans.read_in_source_space(prepare_scan(cropped))
 
     left_shoulder = build_mannequin().vertices[scans.get_left_shoulder_mask()]
     assert scans.measure_distances(published, left_shoulder).max() < 0.5
 
 
-def test_dense_source_is_reduced_within_half_a_millimetre(prepare):
+def test_dense_source_is_reduced_within_half_a_millimetre(prepare_scan):
     source = build_mannequin().subdivide()
 
-    prepared = prepare(source)
+    prepared = prepare_scan(source)
 
     left_shoulder = build_mannequin().vertices[scans.get_left_shoulder_mask()]
     published = scans.read_in_source_space(prepared)
@@ -91,10 +91,10 @@ def test_dense_source_is_reduced_within_half_a_millimetre(prepare):
     assert len(prepared.glb) <= 1_500_000
 
 
-def test_stated_units_and_axes_give_the_same_mesh(prepare, prepared):
-    source = scans.rotate(build_mannequin(), 90, X_AXIS).apply_scale(0.001)
+def test_stated_units_and_axes_give_the_same_mesh(prepare_scan, prepared):
+    source = scans.rotate_mesh(build_mannequin(), 90, X_AXIS).apply_scale(0.001)
 
-    result = prepare(source, units="m", up="z", front="-Y")
+    result = prepare_scan(source, units="m", up="z", front="-Y")
 
     assert read_mesh(result.glb).bounds == pytest.approx(read_mesh(prepared.glb).bounds, abs=2)
     assert (
@@ -103,23 +103,23 @@ def test_stated_units_and_axes_give_the_same_mesh(prepare, prepared):
     )
 
 
-def test_turned_body_is_straightened(prepare, prepared):
-    result = prepare(scans.rotate(build_mannequin(), -20, Y_AXIS))
+def test_turned_body_is_straightened(prepare_scan, prepared):
+    result = prepare_scan(scans.rotate_mesh(build_mannequin(), -20, Y_AXIS))
 
     assert read_mesh(result.glb).bounds == pytest.approx(read_mesh(prepared.glb).bounds, abs=5)
 
 
-def test_inverted_winding_is_corrected(prepare):
+def test_inverted_winding_is_corrected(prepare_scan):
     source = build_mannequin()
     source.invert()
 
-    mesh = read_mesh(prepare(source).glb)
+    mesh = read_mesh(prepare_scan(source).glb)
 
     assert mesh.vertex_normals[mesh.vertices[:, 2].argmax(), 2] > 0.9
 
 
-def test_staff_can_lower_the_cut(prepare, prepared):
-    lowered = prepare(build_mannequin(), lower_cut_mm=15)
+def test_staff_can_lower_the_cut(prepare_scan, prepared):
+    lowered = prepare_scan(build_mannequin(), lower_cut_mm=15)
 
     drop_mm = read_mesh(prepared.glb).bounds[1, 1] - read_mesh(lowered.glb).bounds[1, 1]
     assert drop_mm == pytest.approx(15, abs=3)

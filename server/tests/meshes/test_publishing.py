@@ -13,6 +13,7 @@ from spalla.meshes.staging import create_work_directory, remove_abandoned_direct
 from spalla.orders.service import lock_order
 from tests.meshes.fixtures import MESH_TO_SOURCE, SAMPLE_PATH, publish_sample
 from tests.meshes.scans import MANNEQUIN_PATH
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -91,7 +92,7 @@ def test_refused_mesh_changes_nothing(
 ):
     response = post_mesh(units="m")
 
-    assert (response.status_code, response.json()["error"]) == (422, "mesh_rejected")
+    assert get_error(response) == (422, "mesh_rejected")
     assert "units mm" in response.json()["message"]
     assert reload_order(order).status == "processing"
     assert (media_store.list_keys("meshes/"), mailer.messages) == ([], [])
@@ -175,7 +176,7 @@ def test_publishing_is_refused_outside_its_statuses(
 
     response = staff_client.post(f"/staff/orders/{order.id}/mesh", files={"file": ("a.glb", b"x")})
 
-    assert (response.status_code, response.json()["error"]) == (409, expected_error)
+    assert get_error(response) == (409, expected_error)
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@ import pytest
 
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from tests.meshes import scans
-from tests.meshes.scans import X_AXIS, Y_AXIS, Z_AXIS, build_mannequin, combine, rotate
+from tests.meshes.scans import X_AXIS, Y_AXIS, Z_AXIS, build_mannequin, combine_meshes, rotate_mesh
 
 
 def build_child(position):
@@ -13,19 +13,19 @@ REFUSED_SCANS = {
     "twice life size": (lambda mesh: mesh.apply_scale(2), RefusalCause.IMPLAUSIBLE_SIZE),
     "doll": (lambda mesh: mesh.apply_scale(0.3), RefusalCause.IMPLAUSIBLE_SIZE),
     "child beside an adult": (
-        lambda mesh: combine(mesh, build_child([420, -150, 0])),
+        lambda mesh: combine_meshes(mesh, build_child([420, -150, 0])),
         RefusalCause.SEVERAL_PEOPLE,
     ),
     "child leaning on an adult": (
-        lambda mesh: combine(mesh, build_child([-300, -200, 0])),
+        lambda mesh: combine_meshes(mesh, build_child([-300, -200, 0])),
         RefusalCause.SEVERAL_PEOPLE,
     ),
     "child on an adult's lap": (
-        lambda mesh: combine(mesh, build_child([0, -240, 130])),
+        lambda mesh: combine_meshes(mesh, build_child([0, -240, 130])),
         RefusalCause.OBSTRUCTED,
     ),
     "hand on the left shoulder": (
-        lambda mesh: combine(mesh, scans.build_cylinder(30, [185, 0, 0], [185, 120, -40])),
+        lambda mesh: combine_meshes(mesh, scans.build_cylinder(30, [185, 0, 0], [185, 120, -40])),
         RefusalCause.OBSTRUCTED,
     ),
     "chin on the chest": (
@@ -33,7 +33,7 @@ REFUSED_SCANS = {
         RefusalCause.CHIN_NOT_SEPARABLE,
     ),
     "beard down to the chest": (
-        lambda mesh: combine(mesh, scans.build_ellipsoid([35, 100, 35], [0, 20, 85])),
+        lambda mesh: combine_meshes(mesh, scans.build_ellipsoid([35, 100, 35], [0, 20, 85])),
         RefusalCause.CHIN_NOT_SEPARABLE,
     ),
     "head only": (lambda mesh: scans.keep_above(mesh, 70), RefusalCause.NO_SHOULDERS),
@@ -43,11 +43,11 @@ REFUSED_SCANS = {
 
 
 @pytest.mark.parametrize("scan", REFUSED_SCANS)
-def test_refusal_names_the_cause(prepare, scan):
+def test_refusal_names_the_cause(prepare_scan, scan):
     build_scan, expected_cause = REFUSED_SCANS[scan]
 
     with pytest.raises(MeshRefusedError) as refusal:
-        prepare(build_scan(build_mannequin()))
+        prepare_scan(build_scan(build_mannequin()))
 
     assert refusal.value.cause is expected_cause
 
@@ -64,23 +64,23 @@ def test_refusal_names_the_cause(prepare, scan):
         (180, Y_AXIS, "up +y and front -z"),
     ],
 )
-def test_wrong_axis_refusal_names_the_right_axes(prepare, angle_deg, axis, expected_axes):
+def test_wrong_axis_refusal_names_the_right_axes(prepare_scan, angle_deg, axis, expected_axes):
     with pytest.raises(MeshRefusedError, match=r"^Wrong axis") as refusal:
-        prepare(rotate(build_mannequin(), angle_deg, axis))
+        prepare_scan(rotate_mesh(build_mannequin(), angle_deg, axis))
 
     assert refusal.value.message.endswith(f"appears to have {expected_axes}.")
 
 
-def test_refuses_a_cropped_mesh_that_faces_backward(prepare):
+def test_refuses_a_cropped_mesh_that_faces_backward(prepare_scan):
     with pytest.raises(MeshRefusedError, match="front -z"):
-        prepare(rotate(scans.keep_below(build_mannequin(), 80), 180, Y_AXIS))
+        prepare_scan(rotate_mesh(scans.keep_below(build_mannequin(), 80), 180, Y_AXIS))
 
 
-def test_wrong_units_refusal_names_the_right_units(prepare):
+def test_wrong_units_refusal_names_the_right_units(prepare_scan):
     with pytest.raises(MeshRefusedError, match=r"Implausible size with units m\..*units mm"):
-        prepare(build_mannequin(), units="m")
+        prepare_scan(build_mannequin(), units="m")
 
 
-def test_refuses_a_cut_lowered_into_the_shoulder(prepare):
+def test_refuses_a_cut_lowered_into_the_shoulder(prepare_scan):
     with pytest.raises(MeshRefusedError, match="Lowering the cut by 90 mm"):
-        prepare(build_mannequin(), lower_cut_mm=90)
+        prepare_scan(build_mannequin(), lower_cut_mm=90)

@@ -21,7 +21,7 @@ SQUARE_PLY = (
 
 
 @pytest.fixture
-def load(tmp_path):
+def load_content(tmp_path):
     def write_and_load(file_name, content):
         (tmp_path / file_name).write_bytes(content)
         return load_source(tmp_path / file_name)
@@ -44,13 +44,13 @@ def load(tmp_path):
         ("scan.ply", SQUARE_PLY.replace(b"\n", b"\r\n")),
     ],
 )
-def test_reads_files_as_tools_save_them(load, file_name, content):
-    mesh = load(file_name, content)
+def test_reads_files_as_tools_save_them(load_content, file_name, content):
+    mesh = load_content(file_name, content)
 
     assert mesh.area == pytest.approx(6)
 
 
-def test_applies_nested_node_transforms_to_each_part(load):
+def test_applies_nested_node_transforms_to_each_part(load_content):
     scene = trimesh.Scene()
     scene.graph.update("group", matrix=scale_matrix(2))
     for offset in (-3, 5):
@@ -60,13 +60,13 @@ def test_applies_nested_node_transforms_to_each_part(load):
             transform=translation_matrix([offset, 0, 0]),
         )
 
-    mesh = load("scan.glb", scene.export(file_type="glb"))
+    mesh = load_content("scan.glb", scene.export(file_type="glb"))
 
     assert mesh.bounds.tolist() == [[-7, -1, -1], [11, 1, 1]]
 
 
-def test_drops_triangles_with_non_finite_vertices(load):
-    mesh = load("scan.obj", SQUARE_OBJ + b"v nan 0 0\nf 1 2 5\n")
+def test_drops_triangles_with_non_finite_vertices(load_content):
+    mesh = load_content("scan.obj", SQUARE_OBJ + b"v nan 0 0\nf 1 2 5\n")
 
     assert np.isfinite(mesh.vertices).all()
 
@@ -82,9 +82,11 @@ def test_drops_triangles_with_non_finite_vertices(load):
     ],
     ids=["extension", "empty", "truncated", "index out of range", "point cloud"],
 )
-def test_unreadable_file_is_refused_with_the_cause(load, file_name, content, expected_message):
+def test_unreadable_file_is_refused_with_the_cause(
+    load_content, file_name, content, expected_message
+):
     with pytest.raises(DomainError, match=expected_message):
-        load(file_name, content)
+        load_content(file_name, content)
 
 
 def test_unwelded_parts_are_joined_into_one_surface(tmp_path):

@@ -30,7 +30,7 @@ def body(context, order, sample_vertices):
 
 
 @pytest.fixture
-def confirm(client, order, player_headers, body):
+def confirm_placement(client, order, player_headers, body):
     return lambda **changes: client.post(
         f"/orders/{order.id}/placement", json={**body, **changes}, headers=player_headers(order)
     )

@@ -3,15 +3,18 @@ import json
 import pytest
 
 from tests.meshes.fixtures import discard_mesh, publish_sample
+from tests.responses import get_error
 
 
 @pytest.fixture
-def reopen(staff_client, order):
+def reopen_placement(staff_client, order):
     return lambda: staff_client.post(f"/staff/orders/{order.id}/placement/reopening")
 
 
-def test_staff_read_the_placement_in_the_source_coordinates(confirm, body, order, staff_client):
-    confirm()
+def test_staff_read_the_placement_in_the_source_coordinates(
+    confirm_placement, body, order, staff_client
+):
+    confirm_placement()
 
     result = staff_client.get(f"/staff/orders/{order.id}/placement").json()
 
@@ -25,8 +28,10 @@ def test_staff_read_the_placement_in_the_source_coordinates(confirm, body, order
     assert result["frameInSource"]["topNormal"] == pytest.approx([x, -z, y])
 
 
-def test_placement_stays_readable_after_the_mesh_is_deleted(context, confirm, order, run_cli):
-    confirm()
+def test_placement_stays_readable_after_the_mesh_is_deleted(
+    context, confirm_placement, order, run_cli
+):
+    confirm_placement()
     discard_mesh(context, order)
 
     result = json.loads(run_cli("show-placement", order.id).stdout)
@@ -36,9 +41,9 @@ def test_placement_stays_readable_after_the_mesh_is_deleted(context, confirm, or
 
 
 def test_reopening_unlocks_the_last_choice_and_emails_the_player(
-    confirm, run_cli, read_placement, order, reload_order, mailer
+    confirm_placement, run_cli, read_placement, order, reload_order, mailer
 ):
-    confirmed = confirm().json()
+    confirmed = confirm_placement().json()
 
     run_cli("reopen-placement", order.id)
 
@@ -47,37 +52,39 @@ def test_reopening_unlocks_the_last_choice_and_emails_the_player(
     assert [email.recipient for email in mailer.messages] == [order.email]
 
 
-def test_reopened_placement_can_be_confirmed_again(confirm, reopen, read_placement):
-    confirm()
-    reopen()
+def test_reopened_placement_can_be_confirmed_again(
+    confirm_placement, reopen_placement, read_placement
+):
+    confirm_placement()
+    reopen_placement()
 
-    confirm(tiltDeg=3)
+    confirm_placement(tiltDeg=3)
 
     assert read_placement().json()["tiltDeg"] == 3
 
 
 def test_republishing_discards_a_reopened_placement(
-    context, order, confirm, reopen, read_placement
+    context, order, confirm_placement, reopen_placement, read_placement
 ):
-    confirm()
-    reopen()
+    confirm_placement()
+    reopen_placement()
 
     publish_sample(context, order)
 
     assert read_placement().status_code == 404
 
 
-def test_reopening_is_refused_from_printing_on(confirm, reopen, order, run_cli):
-    confirm()
+def test_reopening_is_refused_from_printing_on(confirm_placement, reopen_placement, order, run_cli):
+    confirm_placement()
     run_cli("set-status", order.id, "printing")
 
-    response = reopen()
+    response = reopen_placement()
 
-    assert (response.status_code, response.json()["error"]) == (409, "invalid_status")
+    assert get_error(response) == (409, "invalid_status")
 
 
-def test_reopening_is_refused_without_a_mesh(context, confirm, reopen, order):
-    confirm()
+def test_reopening_is_refused_without_a_mesh(context, confirm_placement, reopen_placement, order):
+    confirm_placement()
     discard_mesh(context, order)
 
-    assert reopen().json()["error"] == "mesh_deleted"
+    assert reopen_placement().json()["error"] == "mesh_deleted"

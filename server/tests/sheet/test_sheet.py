@@ -4,6 +4,7 @@ import pypdfium2
 import pytest
 
 from spalla.sheet.board import create_charuco_board
+from tests.responses import get_error
 
 PIXELS_PER_MM = 12
 POINTS_PER_MM = 72 / 25.4
@@ -99,4 +100,4 @@ def test_first_page_gives_each_instruction(client, instruction):
 def test_unknown_paper_is_refused(client):
     response = client.get("/sheet", params={"paper": "a3"})
 
-    assert (response.status_code, response.json()["error"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
