@@ -35,10 +35,10 @@ def detect_board(
     for _ in range(PYRAMID_LEVEL_COUNT - 1):
         levels.append(tf.nn.avg_pool2d(levels[-1], 2, 2, "VALID"))
 
-    quads, outputs = _refine(verifier_network, gray, _propose_quads(locator_network, levels))
+    quads, outputs = _refine_quads(verifier_network, gray, _propose_quads(locator_network, levels))
     for beam_width in BEAM_WIDTHS[1:]:
         best_indices = tf.math.top_k(outputs[:, verifier.IS_BOARD], beam_width).indices
-        quads, outputs = _refine(verifier_network, gray, tf.gather(quads, best_indices))
+        quads, outputs = _refine_quads(verifier_network, gray, tf.gather(quads, best_indices))
 
     output = outputs[0]
     is_upside_down = tf.cast(output[verifier.IS_UPSIDE_DOWN] > 0, tf.int32)
@@ -73,11 +73,13 @@ def _propose_quads(network: keras.Model, levels: list[tf.Tensor]) -> tf.Tensor:
     return offsets * anchor[..., 2:] + anchor[..., :2]
 
 
-def _refine(network: keras.Model, gray: tf.Tensor, quads: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+def _refine_quads(
+    network: keras.Model, gray: tf.Tensor, quads: tf.Tensor
+) -> tuple[tf.Tensor, tf.Tensor]:
     """Return the corrected quads and the verifier's outputs for each of quads."""
     homographies = _compute_homographies(quads)
     pixel_centers = np.indices((PATCH_HEIGHT, PATCH_WIDTH))[::-1].reshape(1, 2, -1) + 0.5
-    points = _project(homographies, tf.constant(pixel_centers - PATCH_MARGIN, tf.float32))
+    points = _project_points(homographies, tf.constant(pixel_centers - PATCH_MARGIN, tf.float32))
     columns = tf.floor(tf.clip_by_value(points[:, 0], 0, FRAME_WIDTH - 1))
     rows = tf.floor(tf.clip_by_value(points[:, 1], 0, FRAME_HEIGHT - 1))
     # A degenerate quad yields NaN, which survives the clipping above.
@@ -90,7 +92,7 @@ def _refine(network: keras.Model, gray: tf.Tensor, quads: tf.Tensor) -> tuple[tf
     outputs = network(verifier.prepare_inputs(patches, quads))
     offsets = tf.reshape(outputs[:, :8], (-1, 4, 2)) * verifier.OFFSET_SCALE
     corners = tf.transpose(offsets + (PATCH_QUAD - PATCH_MARGIN), (0, 2, 1))
-    return tf.transpose(_project(homographies, corners), (0, 2, 1)), outputs
+    return tf.transpose(_project_points(homographies, corners), (0, 2, 1)), outputs
 
 
 def _compute_homographies(quads: tf.Tensor) -> tf.Tensor:
@@ -113,7 +115,7 @@ def _compute_homographies(quads: tf.Tensor) -> tf.Tensor:
     return tf.stack(columns, 2)
 
 
-def _project(homographies: tf.Tensor, points: tf.Tensor) -> tf.Tensor:
+def _project_points(homographies: tf.Tensor, points: tf.Tensor) -> tf.Tensor:
     """Apply homographies to [batch, 2, count] points."""
     projected = (
         homographies[..., :1] * points[:, :1]

@@ -38,7 +38,9 @@ def compute_cell_centers(row_count: int, column_count: int) -> Array:
 
 
 def compute_losses(network: keras.Model, batch: dict[str, tf.Tensor]) -> dict[str, tf.Tensor]:
-    images, quads = _augment(tf.cast(batch["image"], tf.float32)[..., None] / 255, batch["quad"])
+    images, quads = _augment_batch(
+        tf.cast(batch["image"], tf.float32)[..., None] / 255, batch["quad"]
+    )
     cell_centers = compute_cell_centers(CROP_SIZE // STRIDE, CROP_SIZE // STRIDE)
     outputs = tf.reshape(network(images, training=True), (-1, len(cell_centers), BIN_COUNT, 9))
     predicted_quads = (
@@ -74,7 +76,7 @@ def compute_losses(network: keras.Model, batch: dict[str, tf.Tensor]) -> dict[st
     }
 
 
-def _augment(images: tf.Tensor, quads: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+def _augment_batch(images: tf.Tensor, quads: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
     """Transpose and mirror the batch at random, and vary each image's tone curve."""
     mirrored_order = [1, 0, 3, 2]
     for _ in range(2):

@@ -22,12 +22,12 @@ def measure_surface_normal(glb: bytes, anchor: list[float]) -> list[float]:
     distances = np.linalg.norm(mesh.vertices - anchor, axis=1)
     normals = mesh.vertex_normals[distances <= max(NORMAL_RADIUS_MM, distances.min())]
     is_same_side = normals @ mesh.vertex_normals[distances.argmin()] > 0
-    return _normalise(normals[is_same_side].sum(axis=0))
+    return _normalise_vector(normals[is_same_side].sum(axis=0))
 
 
 def build_rest_frame(placement: Placement, surface_normal: list[float]) -> RestFrame:
     normal = np.array(surface_normal)
-    zero_axis = _normalise(ZERO_DIRECTION - (ZERO_DIRECTION @ normal) * normal)
+    zero_axis = _normalise_vector(ZERO_DIRECTION - (ZERO_DIRECTION @ normal) * normal)
     length_axis = Rotation.from_rotvec(normal * placement.rotation_deg, degrees=True).apply(
         zero_axis
     )
@@ -35,8 +35,8 @@ def build_rest_frame(placement: Placement, surface_normal: list[float]) -> RestF
     return RestFrame(
         anchor=placement.anchor,
         surface_normal=surface_normal,
-        length_axis=_normalise(length_axis),
-        top_normal=_normalise(top_normal),
+        length_axis=_normalise_vector(length_axis),
+        top_normal=_normalise_vector(top_normal),
     )
 
 
@@ -45,9 +45,9 @@ def transform_frame(frame: RestFrame, matrix: list[list[float]]) -> RestFrame:
     linear, translation = np.array(matrix)[:3, :3], np.array(matrix)[:3, 3]
     return RestFrame(
         anchor=(linear @ frame.anchor + translation).tolist(),
-        surface_normal=_normalise(linear @ frame.surface_normal),
-        length_axis=_normalise(linear @ frame.length_axis),
-        top_normal=_normalise(linear @ frame.top_normal),
+        surface_normal=_normalise_vector(linear @ frame.surface_normal),
+        length_axis=_normalise_vector(linear @ frame.length_axis),
+        top_normal=_normalise_vector(linear @ frame.top_normal),
     )
 
 
@@ -72,5 +72,5 @@ def _check_anchor(mesh: trimesh.Trimesh, anchor: list[float]) -> None:
         )
 
 
-def _normalise(vector: np.ndarray) -> list[float]:
+def _normalise_vector(vector: np.ndarray) -> list[float]:
     return [float(component) for component in vector / np.linalg.norm(vector)]

@@ -78,7 +78,7 @@ def keep_body(mesh: trimesh.Trimesh, width_mm: float) -> trimesh.Trimesh:
     return select_faces(mesh, np.isin(face_parts, kept_parts))
 
 
-def decimate(mesh: trimesh.Trimesh, triangle_count: int) -> trimesh.Trimesh:
+def decimate_mesh(mesh: trimesh.Trimesh, triangle_count: int) -> trimesh.Trimesh:
     if len(mesh.faces) <= triangle_count:
         return mesh
     vertices, faces = fast_simplification.simplify(

@@ -44,7 +44,7 @@ def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh
     bust = editing.keep_body(bust, width_mm)
     cut = find_neck_cut(sample_points(bust)[0], shoulders, options.lower_cut_mm)
 
-    body = editing.decimate(editing.crop_to_cut_roughly(bust, cut), DECIMATED_TRIANGLE_COUNT)
+    body = editing.decimate_mesh(editing.crop_to_cut_roughly(bust, cut), DECIMATED_TRIANGLE_COUNT)
     # Decimation moves vertices, so the cut that guarantees face removal comes after it.
     body = editing.keep_body(editing.crop_exactly(body, cut, outer_box), width_mm)
     chest_top_mm = editing.find_rim(body, cut)[:, Y].min(initial=0)
