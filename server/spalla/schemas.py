@@ -14,6 +14,8 @@ from pydantic.json_schema import SkipJsonSchema
 
 from spalla.errors import ErrorCode
 
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+
 _CONTROL_CATEGORIES = {"Cc", "Zl", "Zp"}
 
 

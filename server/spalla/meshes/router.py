@@ -15,6 +15,7 @@ from spalla.meshes.isolation import MAX_SOURCE_BYTES
 from spalla.meshes.preparation.options import Axis, PreparationOptions, Units
 from spalla.meshes.schemas import Model3D, Publication
 from spalla.meshes.service import load_published_mesh, read_glb
+from spalla.schemas import BINARY_SCHEMA
 
 router = APIRouter(tags=["meshes"])
 staff_router = APIRouter()
@@ -28,15 +29,14 @@ class GlbResponse(Response):
     media_type = "model/gltf-binary"
 
 
-_BINARY_SCHEMA = {"type": "string", "format": "binary"}
 _GLB_RESPONSES: dict[int | str, dict[str, Any]] = {
-    200: {"content": {GlbResponse.media_type: {"schema": _BINARY_SCHEMA}}}
+    200: {"content": {GlbResponse.media_type: {"schema": BINARY_SCHEMA}}}
 }
 _PUBLISH_FORM_SCHEMA = {
     "type": "object",
     "required": ["file"],
     "properties": {
-        "file": _BINARY_SCHEMA,
+        "file": BINARY_SCHEMA,
         "units": {"enum": list(Units)},
         "up": {"enum": list(Axis)},
         "front": {"enum": list(Axis)},

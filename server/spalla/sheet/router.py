@@ -2,13 +2,14 @@ from typing import Any
 
 from fastapi import APIRouter, Response
 
+from spalla.schemas import BINARY_SCHEMA
 from spalla.sheet.document import Paper, render_sheet
 
 router = APIRouter(tags=["sheet"])
 
 MEDIA_TYPE = "application/pdf"
 _RESPONSES: dict[int | str, dict[str, Any]] = {
-    200: {"content": {MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
+    200: {"content": {MEDIA_TYPE: {"schema": BINARY_SCHEMA}}}
 }
 
 
