@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import { ApiError, ConnectionError, type ErrorBody } from './errors';
 import type { paths } from './schema';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Spread these into the call's options. */
 interface RequestInit {

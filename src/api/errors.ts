@@ -27,6 +27,14 @@ export function getErrorCode(error: unknown): ErrorCode | null {
   return error instanceof ApiError ? (error.body?.error ?? null) : null;
 }
 
+/** A rejection handler for reading a resource that may not exist. */
+export function convertNotFoundToNull(error: unknown): null {
+  if (getErrorCode(error) === 'not_found') {
+    return null;
+  }
+  throw error;
+}
+
 export function isOfflineError(error: unknown): boolean {
   return error instanceof ConnectionError && error.kind === 'offline';
 }

@@ -24,7 +24,7 @@ export function subscribeToOrderEvents({
   let failureCount = 0;
   let isStopped = false;
 
-  function connect(): void {
+  function openConnection(): void {
     socket = services.openSocket(url, {
       // The token travels in a message, because URLs end up in proxy logs.
       onOpen: () => socket.send(JSON.stringify({ token })),
@@ -38,13 +38,13 @@ export function subscribeToOrderEvents({
           onChange();
         } else if (!isStopped) {
           failureCount += 1;
-          reconnectTimer = setTimeout(connect, getBackoffDelayMs(failureCount));
+          reconnectTimer = setTimeout(openConnection, getBackoffDelayMs(failureCount));
         }
       },
     });
   }
 
-  connect();
+  openConnection();
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);

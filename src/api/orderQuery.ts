@@ -3,6 +3,10 @@ import type { Order } from '../domain/order';
 import type { ApiClient } from './client';
 import { PERSISTED_QUERY_META } from './queryClient';
 
+export function getOrderParams(orderId: string): { path: { order_id: string } } {
+  return { path: { order_id: orderId } };
+}
+
 /** Prefix of every query about one order; a change notice invalidates all of them. */
 export function getOrderScopeKey(orderId: string): readonly string[] {
   return ['orders', orderId];
@@ -23,7 +27,7 @@ export function createOrderQuery(
       const { data } = await api.send((client, init) =>
         client.GET('/orders/{order_id}', {
           ...init,
-          params: { path: { order_id: orderId } },
+          params: getOrderParams(orderId),
         })
       );
       return data;

@@ -1,7 +1,12 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from './client';
-import { getErrorCode, isOfflineError, isTemporaryError } from './errors';
-import { getOrderScopeKey } from './orderQuery';
+import {
+  convertNotFoundToNull,
+  getErrorCode,
+  isOfflineError,
+  isTemporaryError,
+} from './errors';
+import { getOrderParams, getOrderScopeKey } from './orderQuery';
 import { PERSISTED_QUERY_META } from './queryClient';
 import type { components } from './schema';
 
@@ -25,7 +30,7 @@ export function createModelQuery(
         const { data } = await api.send((client, init) =>
           client.GET('/orders/{order_id}/model', {
             ...init,
-            params: { path: { order_id: orderId } },
+            params: getOrderParams(orderId),
           })
         );
         return { status: 'published', meshId: data.meshId };
@@ -62,24 +67,15 @@ export async function downloadMesh(
 }
 
 /** Resolves to null when the order has no placement. */
-async function fetchPlacement(
-  api: ApiClient,
-  orderId: string
-): Promise<Placement | null> {
-  try {
-    const { data } = await api.send((client, init) =>
+function fetchPlacement(api: ApiClient, orderId: string): Promise<Placement | null> {
+  return api
+    .send((client, init) =>
       client.GET('/orders/{order_id}/placement', {
         ...init,
-        params: { path: { order_id: orderId } },
+        params: getOrderParams(orderId),
       })
-    );
-    return data;
-  } catch (error) {
-    if (getErrorCode(error) === 'not_found') {
-      return null;
-    }
-    throw error;
-  }
+    )
+    .then(({ data }) => data, convertNotFoundToNull);
 }
 
 export function createPlacementQuery(
@@ -106,7 +102,7 @@ export async function confirmPlacement(
     const { data } = await api.send((client, init) =>
       client.POST('/orders/{order_id}/placement', {
         ...init,
-        params: { path: { order_id: orderId } },
+        params: getOrderParams(orderId),
         body: request,
       })
     );

@@ -1,35 +1,22 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { DeletionRequest, StoredData } from '../domain/storedData';
 import type { ApiClient } from './client';
-import { getErrorCode } from './errors';
-import { getOrderScopeKey } from './orderQuery';
+import { convertNotFoundToNull } from './errors';
+import { getOrderParams, getOrderScopeKey } from './orderQuery';
 import { PERSISTED_QUERY_META } from './queryClient';
 
 /** Keeps an open request's status current when the WebSocket is unavailable. */
 const DELETION_POLL_INTERVAL_MS = 15_000;
 
-function getOrderParams(orderId: string): { path: { order_id: string } } {
-  return { path: { order_id: orderId } };
-}
-
-async function fetchDeletion(
-  api: ApiClient,
-  orderId: string
-): Promise<DeletionRequest | null> {
-  try {
-    const { data } = await api.send((client, init) =>
+function fetchDeletion(api: ApiClient, orderId: string): Promise<DeletionRequest | null> {
+  return api
+    .send((client, init) =>
       client.GET('/orders/{order_id}/deletion', {
         ...init,
         params: getOrderParams(orderId),
       })
-    );
-    return data;
-  } catch (error) {
-    if (getErrorCode(error) === 'not_found') {
-      return null;
-    }
-    throw error;
-  }
+    )
+    .then(({ data }) => data, convertNotFoundToNull);
 }
 
 export function getStoredDataQueryKey(orderId: string): readonly string[] {

@@ -2,6 +2,7 @@ import type { Runtime } from '../runtime/createRuntime';
 import type { ChunkRequest } from '../services/upload';
 import { type ApiClient, parseErrorBody } from './client';
 import { ApiError, ConnectionError, type ErrorBody } from './errors';
+import { getOrderParams } from './orderQuery';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
@@ -23,7 +24,7 @@ export async function startUpload(
   body: Schemas['UploadCreation'],
   signal: AbortSignal
 ): Promise<string> {
-  const params = { path: { order_id: orderId } };
+  const params = getOrderParams(orderId);
   const { data } = await api.send(
     (client, init) =>
       client.POST('/orders/{order_id}/uploads', { ...init, params, body }),
