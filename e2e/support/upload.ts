@@ -10,7 +10,7 @@ export const SAMPLE_PATHS = {
   2: `${ROOT_DIRECTORY}/dev/samples/arc-back.mp4`,
 };
 
-export const VERIFICATION_TIMEOUT_MS = 90_000;
+const VERIFICATION_TIMEOUT_MS = 90_000;
 
 async function sendPlayerRequest(method, path, { token = '', headers = {}, body }) {
   const isBinary = Buffer.isBuffer(body);

@@ -18,7 +18,7 @@ export interface AnalysisStep {
 export type ModelName = 'board' | 'cropper' | 'pose';
 
 /** Runs a model on float32 tensors: the signature of fast-tflite's runSync. */
-export type ModelRunner = (inputs: ArrayBuffer[]) => ArrayBuffer[];
+type ModelRunner = (inputs: ArrayBuffer[]) => ArrayBuffer[];
 
 /** Returns the inputs of the cropper, whose output is the pose model's input. */
 export function createCropperInputs(

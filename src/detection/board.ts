@@ -1,7 +1,7 @@
 import { computeMidpoint, measureDistance, type Point } from './frame';
 
 /** Why the maker could not decode a board that is in view. */
-export type BoardIssue = 'covered' | 'too_far' | 'too_steep' | 'too_dark' | 'blurred';
+type BoardIssue = 'covered' | 'too_far' | 'too_steep' | 'too_dark' | 'blurred';
 
 export interface Board {
   /** The pattern's outer corners, clockwise from its top left as printed. */

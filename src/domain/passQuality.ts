@@ -4,7 +4,7 @@ export const MIN_PASS_DURATION_S = 20;
 export const MAX_PASS_DURATION_S = 240;
 export const MIN_BOARD_COVERAGE_PCT = 60;
 /** Advice only: a shorter arc gets a warning and can still be sent. */
-export const MIN_ADVISED_ARC_PCT = 80;
+const MIN_ADVISED_ARC_PCT = 80;
 
 /** A reason why a pass cannot be sent. */
 export type PassFault = 'too_short' | 'too_long' | 'low_coverage';

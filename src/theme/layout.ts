@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, screenMargin: 20 };
+export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, screenMargin: 20 };
 
 export const radii = { sm: 12, md: 16, lg: 24, pill: 999 };
 
@@ -10,5 +10,3 @@ export const sizes = {
 };
 
 export const opacity = { pressed: 0.7, disabled: 0.5 };
-
-export const durationsMs = { short: 150, medium: 280 };

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { type ColorName, useColors } from '../../theme';
 
+const SIZE = 200;
 const STROKE_WIDTH = 16;
+const CENTER = SIZE / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH };
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -11,7 +16,6 @@ interface ProgressRingProps {
   /** Read by screen readers in place of the children. */
   label: string;
   color?: ColorName;
-  size?: number;
   children?: ReactNode;
 }
 
@@ -19,14 +23,9 @@ export function ProgressRing({
   fraction,
   label,
   color = 'primary',
-  size = 200,
   children,
 }: ProgressRingProps): ReactElement {
   const colors = useColors();
-  const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH };
 
   return (
     <View
@@ -36,17 +35,17 @@ export function ProgressRing({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={[styles.ring, { width: size, height: size }]}
+      style={styles.ring}
     >
-      <Svg width={size} height={size} fill="none" style={StyleSheet.absoluteFill}>
-        <Circle {...circle} stroke={colors.muted} />
+      <Svg width={SIZE} height={SIZE} fill="none" style={StyleSheet.absoluteFill}>
+        <Circle {...CIRCLE} stroke={colors.muted} />
         {fraction > 0 && (
           <Circle
-            {...circle}
+            {...CIRCLE}
             stroke={colors[color]}
             strokeLinecap="round"
-            strokeDasharray={[circumference * fraction, circumference]}
-            transform={`rotate(-90 ${center} ${center})`}
+            strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         )}
       </Svg>
@@ -56,5 +55,11 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -12,10 +12,7 @@ import { createStylesHook, sizes, spacing, useColors } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-interface ScreenProps extends Pick<
-  ScrollViewProps,
-  'scrollEnabled' | 'onContentSizeChange'
-> {
+interface ScreenProps extends Pick<ScrollViewProps, 'onContentSizeChange'> {
   title?: string;
   /** Shows the Back button. */
   onBack?(): void;

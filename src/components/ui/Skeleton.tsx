@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,10 +15,9 @@ interface SkeletonProps {
   label: string;
   /** One pulsing block is drawn per height. */
   blockHeights: readonly number[];
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ label, blockHeights, style }: SkeletonProps): ReactElement {
+export function Skeleton({ label, blockHeights }: SkeletonProps): ReactElement {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
@@ -36,7 +35,7 @@ export function Skeleton({ label, blockHeights, style }: SkeletonProps): ReactEl
       accessible
       role="progressbar"
       aria-label={label}
-      style={[styles.stack, pulseStyle, style]}
+      style={[styles.stack, pulseStyle]}
     >
       {blockHeights.map((height, index) => (
         <View key={index} style={[styles.block, { height }]} />
