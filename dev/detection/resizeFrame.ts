@@ -32,7 +32,7 @@ function computeTap(position: number, length: number): Tap | null {
   return { first: Math.floor(index), second: Math.ceil(index), fraction: index % 1 };
 }
 
-function interpolate(start: number, end: number, fraction: number): number {
+function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
@@ -46,7 +46,7 @@ export function resizeFrame(image: RgbImage): ArrayBuffer {
     computeTap(mapToImage({ x: 0, y: (row + 0.5) / FRAME_HEIGHT }, image).y, height)
   );
   const sampleRow = (row: number, tap: Tap, channel: number): number =>
-    interpolate(
+    interpolateValue(
       pixels[(row * width + tap.first) * 3 + channel]!,
       pixels[(row * width + tap.second) * 3 + channel]!,
       tap.fraction
@@ -59,7 +59,7 @@ export function resizeFrame(image: RgbImage): ArrayBuffer {
       for (let channel = 0; rowTap && columnTap && channel < 3; channel++) {
         const top = sampleRow(rowTap.first, columnTap, channel);
         const bottom = sampleRow(rowTap.second, columnTap, channel);
-        frame[offset + channel] = interpolate(top, bottom, rowTap.fraction) / 255;
+        frame[offset + channel] = interpolateValue(top, bottom, rowTap.fraction) / 255;
       }
       offset += 3;
     }

@@ -6,7 +6,7 @@ import { delaySwitch, networkSwitch, replySwitch } from './coreSwitches';
 
 type Fetch = CoreServices['fetch'];
 
-function delay(durationMs: number, signal: AbortSignal): Promise<void> {
+function waitForDelay(durationMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, durationMs);
     signal.addEventListener('abort', () => {
@@ -47,7 +47,7 @@ export function createSwitchedFetch(sendRequest: Fetch, switches: Switches): Fet
   return async (request) => {
     const delayMs = Number(switches.get(delaySwitch)) * 1000;
     if (delayMs > 0) {
-      await delay(delayMs, request.signal);
+      await waitForDelay(delayMs, request.signal);
     }
     if (switches.get(networkSwitch) === 'offline') {
       throw new TypeError('Network request failed');

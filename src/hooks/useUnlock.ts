@@ -13,7 +13,7 @@ interface Unlock {
   isSubmitting: boolean;
   /** The last attempt's failure, while the field still holds the code that failed. */
   failure: UnlockFailure | null;
-  submit(): Promise<void>;
+  submitCode(): Promise<void>;
 }
 
 function classifyFailure(error: unknown): UnlockFailure {
@@ -58,7 +58,7 @@ export function useUnlock(code: string | null): Unlock {
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitCode(): Promise<void> {
     if (!code || isInFlight.current) {
       return;
     }
@@ -86,6 +86,6 @@ export function useUnlock(code: string | null): Unlock {
   return {
     isSubmitting,
     failure: lastFailure?.code === code ? lastFailure.failure : null,
-    submit,
+    submitCode,
   };
 }

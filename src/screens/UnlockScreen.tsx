@@ -49,7 +49,7 @@ function selectNotice(
 
 export function UnlockScreen(): ReactElement {
   const input = useCodeInput();
-  const { failure, isSubmitting, submit } = useUnlock(input.code);
+  const { failure, isSubmitting, submitCode } = useUnlock(input.code);
   const lockoutRemainingS = useLockoutRemainingS();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -85,7 +85,7 @@ export function UnlockScreen(): ReactElement {
             label={isRetry ? 'Retry' : 'Continue'}
             isDisabled={!input.code || !isOnline}
             isBusy={isSubmitting}
-            onPress={submit}
+            onPress={submitCode}
           />
           {isSupportOffered && <ContactSupportButton topic="Unlocking my order" />}
           {!isSupportOffered && !isKeyboardVisible && (
@@ -111,7 +111,7 @@ export function UnlockScreen(): ReactElement {
           input={input}
           hasError={notice?.tone === 'danger'}
           isReadOnly={isSubmitting}
-          onSubmit={submit}
+          onSubmit={submitCode}
         />
       </View>
       <CodeToolbar input={input} isDisabled={isSubmitting} />

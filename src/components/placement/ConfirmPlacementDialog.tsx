@@ -43,7 +43,7 @@ export function ConfirmPlacementDialog({
   const message = error ? describeFailure(error) : LOCK_WARNING;
   useAnnouncement(error && `${title}. ${message}`);
 
-  function close(): void {
+  function closeDialog(): void {
     reset();
     onClose();
   }
@@ -57,7 +57,7 @@ export function ConfirmPlacementDialog({
       cancelLabel="Keep adjusting"
       isBusy={isPending}
       onConfirm={() => mutate({ meshId, ...pose })}
-      onCancel={close}
+      onCancel={closeDialog}
     >
       <PlacementSummary pose={pose} />
     </ConfirmDialog>

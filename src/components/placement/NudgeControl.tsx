@@ -27,7 +27,7 @@ interface NudgeControlProps {
 export function NudgeControl({ scene, onMove }: NudgeControlProps): ReactElement {
   const { playHaptic } = useServices();
 
-  function nudge(x: number, y: number): void {
+  function nudgeRest(x: number, y: number): void {
     const { anchor, isAtLimit } = scene.findNudge(x * STEP_MM, y * STEP_MM);
     onMove(anchor);
     playHaptic(isAtLimit ? 'impact' : 'selection');
@@ -43,7 +43,7 @@ export function NudgeControl({ scene, onMove }: NudgeControlProps): ReactElement
       buttons={DIRECTIONS.map(({ icon, label, x, y }) => ({
         icon,
         label,
-        onPress: () => nudge(x, y),
+        onPress: () => nudgeRest(x, y),
       }))}
     />
   );

@@ -44,7 +44,7 @@ export function SceneViewer({
   }, [scene, pose, isAppActive]);
   useEffect(() => () => scene.detachCanvas(), [scene]);
 
-  function reset(): void {
+  function resetScene(): void {
     scene.cameraController.reset({ isAnimated: !isMotionReduced });
     draft?.setPose(scene.suggestedPose);
   }
@@ -81,7 +81,7 @@ export function SceneViewer({
           icon={RotateCcw}
           label={draft ? 'Reset the rest and the view' : 'Reset the view'}
           variant="overlay"
-          onPress={reset}
+          onPress={resetScene}
         />
       </View>
       <View style={styles.bottom}>{children}</View>

@@ -24,7 +24,7 @@ function setTemporaryFiles(...names) {
   RNFS.readDir.mockResolvedValue(names.map((name) => ({ name, path: `/tmp/${name}` })));
 }
 
-function compress(signal = new AbortController().signal) {
+function compressVideo(signal = new AbortController().signal) {
   return createUploadServices().compressor.compress({
     sourcePath: 'scans/a/pass-1.mp4',
     outputPath: 'scans/a/upload/pass-1.mp4',
@@ -42,7 +42,7 @@ beforeEach(() => {
 });
 
 test('it overrides the library’s defaults and strips the audio', async () => {
-  await compress();
+  await compressVideo();
 
   expect(Video.compress).toHaveBeenCalledWith(
     'file:///App%20Data/Library/private/scans/a/pass-1.mp4',
@@ -59,7 +59,7 @@ test('it overrides the library’s defaults and strips the audio', async () => {
 test('it moves the output over any earlier one in the private directory', async () => {
   RNFS.exists.mockResolvedValue(true);
 
-  await compress();
+  await compressVideo();
 
   expect(RNFS.unlink).toHaveBeenCalledWith(OUTPUT_PATH);
   expect(RNFS.moveFile).toHaveBeenCalledWith(`/App Data/tmp/${UUID}.mp4`, OUTPUT_PATH);
@@ -71,7 +71,7 @@ test('a failure leaves no partial video in the temporary directory', async () =>
     throw new Error('Compression Failed');
   });
 
-  await expect(compress()).rejects.toThrow('Compression Failed');
+  await expect(compressVideo()).rejects.toThrow('Compression Failed');
 
   expect(RNFS.unlink).toHaveBeenCalledWith(`/tmp/${UUID}.mp4`);
 });
@@ -83,7 +83,7 @@ test('an abort cancels the encoder and rejects, even if the library never settle
     return new Promise(() => setTimeout(() => controller.abort(), 100));
   });
 
-  const outcome = compress(controller.signal).catch((error) => error.message);
+  const outcome = compressVideo(controller.signal).catch((error) => error.message);
   await jest.advanceTimersByTimeAsync(100);
 
   expect(await outcome).toMatch('aborted');
