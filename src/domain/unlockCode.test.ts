@@ -10,6 +10,7 @@ describe('parseCode', () => {
     ['hyphens', 'K7MQ-4XWD-9RTB'],
     ['en and em dashes', 'K7MQ\u20134XWD\u20149RTB'],
     ['a minus sign and a non-breaking hyphen', 'K7MQ\u22124XWD\u20119RTB'],
+    ['hyphen bullets', 'K7MQ\u20434XWD\u20439RTB'],
     ['non-breaking spaces', 'K7MQ\u00A04XWD\u202F9RTB'],
     ['zero-width characters', '\uFEFFK7MQ\u200B4XWD\u200D9R\u00ADTB\u200E'],
     ['full-width characters', 'Ｋ７ｍｑ－４ＸＷＤ\u3000９ＲＴＢ'],

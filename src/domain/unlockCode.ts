@@ -8,7 +8,7 @@ const EXCLUDED_LOOKALIKES = ['O', '0', 'I', '1'];
 const FULL_WIDTH_ASCII = /[\uFF01-\uFF5E]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 const ZERO_WIDTH_CHARACTERS = /\p{Cf}/gu;
-const DASHES = /[\p{Pd}\u2212]/gu;
+const DASHES = /[\p{Pd}\u2212\u2043]/gu;
 const SEPARATORS = /[\s-]/g;
 
 // The lookahead finds overlapping candidates, so four groups in a row count as two codes.
