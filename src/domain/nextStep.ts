@@ -1,5 +1,5 @@
 import { isScanAllowed, type Order } from './order';
-import { getMissingPassNumber, type ScanSession } from './scanSession';
+import { getMissingPassNumber, hasRecordedPasses, type ScanSession } from './scanSession';
 
 /** What the player should do next; `wait` while the order is with the maker. */
 export type NextStep =
@@ -20,6 +20,11 @@ export interface OrderProgress {
   isBoardPrepared: boolean;
 }
 
+/** True when a new scan would replace one that is on the server or on this phone. */
+export function hasScanToReplace({ order, session }: OrderProgress): boolean {
+  return order.status === 'uploaded' || hasRecordedPasses(session);
+}
+
 function getSessionStep(session: ScanSession): NextStep | null {
   if (session.isSubmitted) {
     return 'follow_upload';
@@ -27,7 +32,7 @@ function getSessionStep(session: ScanSession): NextStep | null {
   if (getMissingPassNumber(session) === null) {
     return 'send_scan';
   }
-  return session.passes[1] || session.passes[2] ? 'resume_scan' : null;
+  return hasRecordedPasses(session) ? 'resume_scan' : null;
 }
 
 export function getNextStep({

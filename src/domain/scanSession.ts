@@ -47,3 +47,7 @@ export function getMissingPassNumber(session: ScanSession): PassNumber | null {
 export function getRecordedPasses(session: ScanSession): RecordedPass[] {
   return PASS_NUMBERS.flatMap((passNumber) => session.passes[passNumber] ?? []);
 }
+
+export function hasRecordedPasses(session: ScanSession | undefined): boolean {
+  return session !== undefined && getRecordedPasses(session).length > 0;
+}

@@ -9,8 +9,8 @@ import { ScanAgainDialog } from '../components/order/ScanAgainDialog';
 import { LoadFailureView, StaleDataNotice } from '../components/RequestFailure';
 import { Button, Notice, Screen, showToast, Skeleton } from '../components/ui';
 import { UploadProgressCard } from '../components/upload/UploadProgressCard';
-import { getNextStep } from '../domain/nextStep';
-import { getRecordedPasses } from '../domain/scanSession';
+import { getNextStep, hasScanToReplace } from '../domain/nextStep';
+import { hasRecordedPasses } from '../domain/scanSession';
 import { useOrder, useOrderId, useScanSession } from '../hooks/useOrder';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { RouteName, ScreenProps } from '../navigation/routes';
@@ -54,11 +54,9 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
 
   const progress = { order, session, isBoardPrepared };
   const nextStep = getNextStep(progress);
-  const hasUnsentRecordings =
-    session !== undefined && getRecordedPasses(session).length > 0;
-  const isRescan = hasUnsentRecordings || order.status === 'uploaded';
+  const isRescan = hasScanToReplace(progress);
 
-  function navigate(route: RouteName): void {
+  function openRoute(route: RouteName): void {
     setIsScanAgainVisible(false);
     navigation.navigate(route);
   }
@@ -78,7 +76,7 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
           nextStep={nextStep}
           isChecking={isFetching}
           onCheckForUpdates={checkForUpdates}
-          onNavigate={navigate}
+          onNavigate={openRoute}
         />
       }
     >
@@ -92,18 +90,18 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
         />
       )}
       <OrderSummaryCard order={order} nextStep={nextStep} />
-      <UploadProgressCard onPress={() => navigate('Upload')} />
+      <UploadProgressCard onPress={() => openRoute('Upload')} />
       {!order.cancelledAt && <OrderTimeline order={order} />}
       <OrderLinks
         progress={progress}
-        onNavigate={navigate}
-        onScan={() => (isRescan ? setIsScanAgainVisible(true) : navigate('ScanSubject'))}
+        onNavigate={openRoute}
+        onScan={() => (isRescan ? setIsScanAgainVisible(true) : openRoute('ScanSubject'))}
       />
       {nextStep !== 'contact_support' && <ContactSupportButton topic="A question" />}
       <ScanAgainDialog
         isVisible={isScanAgainVisible}
-        hasUnsentRecordings={hasUnsentRecordings}
-        onConfirm={() => navigate('ScanSubject')}
+        hasUnsentRecordings={hasRecordedPasses(session)}
+        onConfirm={() => openRoute('ScanSubject')}
         onCancel={() => setIsScanAgainVisible(false)}
       />
     </Screen>

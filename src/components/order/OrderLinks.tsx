@@ -3,9 +3,8 @@ import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import type { OrderProgress } from '../../domain/nextStep';
+import { hasScanToReplace, type OrderProgress } from '../../domain/nextStep';
 import { hasReachedStatus, isScanAllowed, type Order } from '../../domain/order';
-import { getRecordedPasses } from '../../domain/scanSession';
 import type { RouteName } from '../../navigation/routes';
 import { type IconGlyph, IconTile, ListCard, ListRow } from '../ui';
 
@@ -30,15 +29,15 @@ function getSheetLink({ order, isBoardPrepared }: OrderProgress): OrderLink {
   };
 }
 
-function getScanLink({ order, session, isBoardPrepared }: OrderProgress): OrderLink {
+function getScanLink(progress: OrderProgress): OrderLink {
+  const { order, isBoardPrepared } = progress;
   if (!isScanAllowed(order)) {
     const subtitle = order.cancelledAt
       ? CANCELLED_REASON
       : 'Closed once processing starts';
     return { title: 'Scan', subtitle, isDisabled: true };
   }
-  const isRescan =
-    order.status === 'uploaded' || (session && getRecordedPasses(session).length > 0);
+  const isRescan = hasScanToReplace(progress);
   const title = isRescan ? 'Scan again' : 'Scan';
   if (!isBoardPrepared) {
     return { title, subtitle: 'Prepare the board first', isDisabled: true };
