@@ -2,10 +2,10 @@
  * Exports the app's illustrations for the server's PDF, then the PDFs for the fake API.
  * Run `npx tsx dev/sheet/generateSheetAssets.ts` after changing either.
  */
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
+import { runServerPython } from '../samples/runServerPython';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const BUNDLE_PATH = `${ROOT_DIRECTORY}/artifacts/renderIllustrations.cjs`;
@@ -39,9 +39,4 @@ async function exportIllustrations(): Promise<void> {
   }
 }
 
-void exportIllustrations().then(() =>
-  execFileSync('.venv/bin/python', ['-c', WRITE_PDFS], {
-    cwd: SERVER_DIRECTORY,
-    stdio: 'inherit',
-  })
-);
+void exportIllustrations().then(() => runServerPython(WRITE_PDFS));
