@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestPhone } from '../dev/testing/createTestPhone';
+import { pressButton, setAppState } from '../dev/testing/interactions';
 import { advanceTime, launchApp, storeUnlockedOrder } from '../dev/testing/renderApp';
 
 let phone;
@@ -14,14 +15,6 @@ beforeEach(async () => {
   order = await storeUnlockedOrder(phone, 'uploaded');
 });
 
-async function setAppState(state) {
-  AppState.currentState = state;
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
-  );
-  await advanceTime();
-}
-
 function getLastSocket() {
   const [url, handlers] = phone.openSocket.mock.lastCall;
   return { url, ...handlers, ...phone.openSocket.mock.results.at(-1).value };
@@ -33,7 +26,7 @@ test('unreadable stored state can be retried', async () => {
     .mockRejectedValueOnce(new Error('busy'));
   await launchApp(phone);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('We have your scan')).toBeOnTheScreen();
 });

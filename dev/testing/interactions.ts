@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { networkSwitch } from '../standIns/coreSwitches';
 import { advanceTime } from './renderApp';
 
@@ -18,5 +19,13 @@ export async function pressControl(role, name) {
 
 export async function setNetwork(phone, state) {
   act(() => phone.switches.set(networkSwitch, state));
+  await advanceTime();
+}
+
+export async function setAppState(state) {
+  AppState.currentState = state;
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
+  );
   await advanceTime();
 }

@@ -5,15 +5,11 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { createTestPhone } from './createTestPhone';
+import { pressButton } from './interactions';
 import { advanceTime, launchApp, storeUnlockedOrder } from './renderApp';
 
 /** Long enough for a failed request's one retry. */
 export const SETTLE_TIME_MS = 3000;
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 export async function openPlacement() {
   await pressButton(/^(Place your rest|View your placement)$/);

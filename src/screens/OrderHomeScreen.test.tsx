@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { networkSwitch, replySwitch } from '../../dev/standIns/coreSwitches';
+import { screen } from '@testing-library/react-native';
+import { replySwitch } from '../../dev/standIns/coreSwitches';
 import { createTestPhone } from '../../dev/testing/createTestPhone';
+import { getButton, pressButton, setNetwork } from '../../dev/testing/interactions';
 import {
   advanceTime,
   launchApp,
@@ -16,8 +17,6 @@ let phone;
 beforeEach(() => {
   phone = createTestPhone();
 });
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function launchWithOrder(status, orderFields = {}) {
   await storeUnlockedOrder(phone, status, orderFields);
@@ -83,7 +82,7 @@ test('the timeline dates the current step', async () => {
 test('"Scan again" says that the new scan replaces the old', async () => {
   await launchWithPreparedBoard('uploaded');
 
-  fireEvent.press(getButton(/Scan again/));
+  await pressButton(/Scan again/);
 
   expect(screen.getByText(/replaces the one you sent/)).toBeOnTheScreen();
 });
@@ -104,7 +103,7 @@ test('a cancelled order is a finished state', async () => {
 test('the support email quotes the order number', async () => {
   await launchWithOrder('unlocked', { orderReference: 'A&B 1' });
 
-  fireEvent.press(getButton('Contact support'));
+  await pressButton('Contact support');
 
   expect(phone.openUrl).toHaveBeenCalledWith(
     expect.stringContaining('order%20A%26B%201')
@@ -113,7 +112,7 @@ test('the support email quotes the order number', async () => {
 
 test('cached details survive repeated offline restarts, with a notice', async () => {
   await launchWithOrder('unlocked');
-  act(() => phone.switches.set(networkSwitch, 'offline'));
+  await setNetwork(phone, 'offline');
 
   await relaunchApp(phone);
   await relaunchApp(phone);
@@ -128,7 +127,7 @@ test('a failed load without cached details can be retried', async () => {
   await advanceTime(2000);
   phone.switches.set(replySwitch, 'normal');
 
-  fireEvent.press(getButton('Try again'));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Violin 4/4')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../dev/testing/interactions';
 import {
   getSlider,
   launchEditor,
   openPlacement,
   performGesture,
-  pressButton,
   reopenPlacement,
 } from '../../dev/testing/placementScreen';
 import { advanceTime, relaunchApp } from '../../dev/testing/renderApp';

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { setOrderStatus } from '../../dev/fakeApi/orders';
 import { readSampleMesh } from '../../dev/fakeApi/sampleMesh';
 import { networkSwitch, replySwitch } from '../../dev/standIns/coreSwitches';
+import { pressButton } from '../../dev/testing/interactions';
 import {
   getSlider,
   launchEditor,
   launchWithOrder,
   openPlacement,
-  pressButton,
   reopenPlacement,
   SETTLE_TIME_MS,
 } from '../../dev/testing/placementScreen';
@@ -17,7 +17,7 @@ jest.mock('../../dev/fakeApi/sampleMesh', () => ({
   readSampleMesh: jest.fn(require('../../dev/testing/sampleShoulder').readSampleGlb),
 }));
 
-async function confirm() {
+async function confirmPlacement() {
   await pressButton('Confirm placement');
   await pressButton('Confirm and lock');
   await advanceTime(SETTLE_TIME_MS);
@@ -132,7 +132,7 @@ describe('confirming', () => {
     await launchEditor();
     await pressButton('Rotate towards your neck');
 
-    await confirm();
+    await confirmPlacement();
 
     expect(getHeading('Your placement')).toBeOnTheScreen();
     expect(screen.getByText('+1°')).toBeOnTheScreen();
@@ -155,7 +155,7 @@ describe('confirming', () => {
       throw new TypeError('Network request failed');
     });
 
-    await confirm();
+    await confirmPlacement();
 
     expect(getHeading('Your placement')).toBeOnTheScreen();
     expect(playHaptic).toHaveBeenLastCalledWith('success');
@@ -164,7 +164,7 @@ describe('confirming', () => {
   test('a lost request can be sent again', async () => {
     const { phone, order } = await launchEditor();
     phone.fetch.mockRejectedValueOnce(new TypeError('Network request failed'));
-    await confirm();
+    await confirmPlacement();
 
     await pressButton('Try again');
 
@@ -175,7 +175,7 @@ describe('confirming', () => {
     const { order } = await launchEditor();
     setOrderStatus(order, 'placement_confirmed');
 
-    await confirm();
+    await confirmPlacement();
 
     expect(screen.getByText('+8°')).toBeOnTheScreen();
     expect(screen.getByText(/A placement was already confirmed/)).toBeOnTheScreen();
@@ -185,7 +185,7 @@ describe('confirming', () => {
     const { order } = await launchEditor();
     order.statusDates.ready_to_place = new Date().toISOString();
 
-    await confirm();
+    await confirmPlacement();
 
     expect(screen.getByText('We’ve updated your 3D shape')).toBeOnTheScreen();
     expect(screen.queryByText('Lock this placement?')).toBeNull();

@@ -3,10 +3,10 @@ import { createErrorResponse } from '../../dev/fakeApi/route';
 import {
   delaySwitch,
   keychainSwitch,
-  networkSwitch,
   replySwitch,
 } from '../../dev/standIns/coreSwitches';
 import { createTestPhone } from '../../dev/testing/createTestPhone';
+import { getButton, pressButton, setNetwork } from '../../dev/testing/interactions';
 import {
   advanceTime,
   launchApp,
@@ -25,21 +25,14 @@ beforeEach(() => {
   phone = createTestPhone();
 });
 
-const getButton = (name) => screen.getByRole('button', { name });
-
 function enterCode(text) {
   fireEvent.changeText(screen.getByLabelText('Order code'), text);
-}
-
-async function press(name) {
-  fireEvent.press(getButton(name));
-  await advanceTime();
 }
 
 async function submitCode(code, attemptCount = 1) {
   enterCode(code);
   for (let attempt = 0; attempt < attemptCount; attempt++) {
-    await press('Continue');
+    await pressButton('Continue');
   }
 }
 
@@ -84,7 +77,7 @@ describe('the field', () => {
   test('Paste takes the code from a piece of the order email', async () => {
     phone.readClipboard.mockResolvedValue('Your code is K7MQ-4XWD-9RTB. Open the app.');
 
-    await press('Paste');
+    await pressButton('Paste');
 
     expect(screen.getByLabelText('Order code')).toHaveDisplayValue(VALID_CODE);
   });
@@ -93,14 +86,14 @@ describe('the field', () => {
     enterCode('K7MQ');
     phone.readClipboard.mockResolvedValue('Thank you for your order');
 
-    await press('Paste');
+    await pressButton('Paste');
 
     expect(screen.getByText('No code in what you pasted')).toBeOnTheScreen();
     expect(screen.getByText('4 of 12')).toBeOnTheScreen();
   });
 
   test('help for a lost code opens', async () => {
-    await press('Can’t find your code?');
+    await pressButton('Can’t find your code?');
 
     expect(screen.getByText('Look in spam or junk')).toBeOnTheScreen();
   });
@@ -169,14 +162,14 @@ describe('redemption', () => {
   test('a used code offers an email to support', async () => {
     await submitCode(USED_CODE);
 
-    await press('Contact support');
+    await pressButton('Contact support');
 
     expect(screen.getByText('Already used on another device')).toBeOnTheScreen();
     expect(phone.openUrl).toHaveBeenCalledWith(expect.stringMatching(/^mailto:support@/));
   });
 
   test('offline, nothing is sent', async () => {
-    act(() => phone.switches.set(networkSwitch, 'offline'));
+    await setNetwork(phone, 'offline');
 
     await submitCode(VALID_CODE);
 
@@ -209,7 +202,7 @@ describe('redemption', () => {
     expect(screen.getByText('This phone couldn’t save your order')).toBeOnTheScreen();
 
     phone.switches.set(keychainSwitch, 'working');
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(screen.getByText('Violin 4/4')).toBeOnTheScreen();
   });
@@ -224,7 +217,7 @@ describe('attempts', () => {
     await advanceTime(15_000);
     expect(screen.getByText('That took too long')).toBeOnTheScreen();
 
-    await press('Retry');
+    await pressButton('Retry');
 
     const [first, second] = await readBodies();
     expect(second.attemptId).toBe(first.attemptId);
@@ -293,8 +286,8 @@ describe('after a 401', () => {
   });
 
   test('the recordings can be deleted', async () => {
-    await press('Delete the recordings');
-    await press(/^Delete$/);
+    await pressButton('Delete the recordings');
+    await pressButton(/^Delete$/);
 
     expect(await phone.blobs.listPaths()).toEqual([]);
   });
