@@ -37,6 +37,7 @@ def prepare_environment(
     databases.create_broker_queue(context.settings.broker_url.get_secret_value())
     if seed:
         seed_orders(context)
+        print("Test codes are in dev/orders.json, and beside the preview at http://localhost:3000")
 
 
 if __name__ == "__main__":
