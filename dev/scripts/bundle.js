@@ -7,7 +7,7 @@ const cannedOrders = require('../orders.json');
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
-function runCommand(command, args) {
+function runBuildTool(command, args) {
   execFileSync(command, args, {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
@@ -39,7 +39,7 @@ for (const platform of ['ios', 'android']) {
   const bytecodePath = `${outputDirectory}/index.hbc`;
   mkdirSync(outputDirectory, { recursive: true });
 
-  runCommand('npx', [
+  runBuildTool('npx', [
     'expo',
     'export:embed',
     `--platform=${platform}`,
@@ -51,7 +51,7 @@ for (const platform of ['ios', 'android']) {
     `--assets-dest=${outputDirectory}`,
   ]);
   checkContents(bundlePath);
-  runCommand(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runBuildTool(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   console.log(
     `${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB of bytecode`
   );
