@@ -32,6 +32,8 @@ test('capture main path', async ({ phone, capture }) => {
   await startPass(phone, 2);
   await expect(phone.getText('Slow down a little')).toBeVisible();
   await capture('capture-too-fast');
+  await expect(phone.getText('Stay here until 0:20')).toBeVisible();
+  await capture('capture-arc-complete-early');
   await phone.tap('Close camera');
   await capture('capture-leave');
 });

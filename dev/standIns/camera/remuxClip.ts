@@ -11,10 +11,6 @@ import {
   Output,
 } from 'mediabunny';
 
-function openVideo(blob: Blob): Input {
-  return new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
-}
-
 /** Returns the packets of the first `durationS` seconds in decode order, timed from zero. */
 async function readPackets(
   track: InputVideoTrack,
@@ -40,7 +36,8 @@ export async function remuxClip(
   clip: Blob,
   durationS: number
 ): Promise<{ file: Blob; durationS: number }> {
-  const track = await openVideo(clip).getPrimaryVideoTrack();
+  const input = new Input({ source: new BlobSource(clip), formats: ALL_FORMATS });
+  const track = await input.getPrimaryVideoTrack();
   const decoderConfig = await track?.getDecoderConfig();
   if (!track?.codec || !decoderConfig) {
     throw new Error('clip has no video track with a known codec');
@@ -61,6 +58,8 @@ export async function remuxClip(
   }
   await output.finalize();
 
-  const file = new Blob([target.buffer!], { type: 'video/mp4' });
-  return { file, durationS: await openVideo(file).computeDuration() };
+  return {
+    file: new Blob([target.buffer!], { type: 'video/mp4' }),
+    durationS: Math.max(...packets.map((packet) => packet.timestamp + packet.duration)),
+  };
 }

@@ -7,13 +7,16 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { CameraBlocker } from '../../hooks/useCameraAccess';
 import { useServices } from '../../services';
 import { ContactSupportButton } from '../ContactSupportButton';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
 import { Button, type IconGlyph, Notice, Screen, StateView } from '../ui';
 import { CAPTURE_STEP_LABEL } from './CameraLayout';
-import { useIsCompactScreen } from './panelStyles';
+
+/** On a shorter screen the illustration would push the explanation out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface BlockerContent {
   icon: IconGlyph;
@@ -91,7 +94,7 @@ export function CameraBlockedView({
 }: CameraBlockedViewProps): ReactElement {
   const { openSettings } = useServices();
   const { icon, title, message, action } = BLOCKER_CONTENT[blocker];
-  const isCompact = useIsCompactScreen();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const isExplainer = action === 'request';
 
   return (
@@ -115,7 +118,7 @@ export function CameraBlockedView({
     >
       <StateView
         illustration={
-          !isCompact && (
+          hasIllustration && (
             <StatusIllustration icon={icon} tone={isExplainer ? 'primary' : 'accent'} />
           )
         }

@@ -12,7 +12,7 @@ import {
 } from '../../domain/passQuality';
 import type { PassNumber, RecordedPass } from '../../domain/scanSession';
 import type { PassLoss, PassLossReason } from '../../hooks/usePassRecorder';
-import { spacing } from '../../theme';
+import { darkColors, spacing } from '../../theme';
 import { ContactSupportButton } from '../ContactSupportButton';
 import { Button, Icon, type IconGlyph, Text, useAnnouncement } from '../ui';
 import { panelStyles } from './panelStyles';
@@ -113,7 +113,12 @@ export function SetupNotice({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 12, paddingHorizontal: spacing.md },
+  card: {
+    backgroundColor: darkColors.background,
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: spacing.md,
+  },
   cardText: { flex: 1 },
   action: { alignItems: 'flex-start', marginTop: -6, marginBottom: -10 },
   pill: { alignSelf: 'center', maxWidth: '100%' },
