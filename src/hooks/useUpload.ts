@@ -1,6 +1,10 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
+import { isScanAllowed } from '../domain/order';
+import { hasRecordedPasses } from '../domain/scanSession';
+import { getClosedOrderFailure, type UploadFailure } from '../upload/failures';
 import type { UploadStatus } from '../upload/status';
 import type { UploadQueue } from '../upload/UploadQueue';
+import { useOrder, useScanSession } from './useOrder';
 
 export const UploadQueueContext = createContext<UploadQueue | null>(null);
 
@@ -15,4 +19,18 @@ export function useUploadQueue(): UploadQueue {
 export function useUploadStatus(): UploadStatus {
   const queue = useUploadQueue();
   return useSyncExternalStore(queue.subscribe, queue.getStatus);
+}
+
+/** Why the recordings on this phone cannot be sent, also if they were never submitted. */
+export function useUploadFailure(): UploadFailure | null {
+  const status = useUploadStatus();
+  const { data: order } = useOrder();
+  const session = useScanSession();
+  if (status.phase === 'failed') {
+    return status.failure;
+  }
+  const hasUnsubmittedRecordings = hasRecordedPasses(session) && !session?.isSubmitted;
+  return hasUnsubmittedRecordings && order && !isScanAllowed(order)
+    ? getClosedOrderFailure(order)
+    : null;
 }

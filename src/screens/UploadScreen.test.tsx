@@ -1,9 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { networkSwitch } from '../../dev/standIns/coreSwitches';
 import { uploadSpeedSwitch } from '../../dev/standIns/upload/switches';
-import { advanceTime, launchApp } from '../../dev/testing/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  storeScan,
+  storeUnlockedOrder,
+} from '../../dev/testing/renderApp';
 import {
   createPhoneWithSubmittedScan,
+  createUploadPhone,
   listSessionFiles,
   refuseRequests,
   rejectUploads,
@@ -159,4 +165,45 @@ test('a 401 on a chunk signs out and keeps the recordings', async () => {
 
   expect(screen.getByText('Your scan is still on this phone')).toBeOnTheScreen();
   expect(await listSessionFiles(phone)).toContain('pass-1.mp4');
+});
+
+test('a scan that processing stopped is sent once the maker asks for a new one', async () => {
+  phone.order.status = 'processing';
+  await launchApp(phone);
+  await advanceTime(1000);
+  Object.assign(phone.order, { status: 'unlocked', rescanReason: 'Send the newer one.' });
+
+  await press('Check for updates');
+  await advanceTime(12_000);
+
+  expect(phone.order.storedSessionId).toBe(phone.session.id);
+});
+
+describe('recordings that were never submitted', () => {
+  async function launchWithRecordings(status, orderFields) {
+    phone = createUploadPhone();
+    const order = await storeUnlockedOrder(phone, status, orderFields);
+    await storeScan(phone, order.id, [{}]);
+    await launchApp(phone);
+  }
+
+  test.each([
+    ['processing has started', 'processing', {}],
+    ['the order is cancelled', 'unlocked', { cancelledAt: '2027-01-05T10:00:00Z' }],
+  ])('can be deleted on their own once %s', async (_, status, orderFields) => {
+    await launchWithRecordings(status, orderFields);
+
+    await press(/Your scan wasn’t sent/);
+    await press('Delete these recordings');
+    await press('Delete');
+
+    expect(await phone.blobs.listPaths()).toEqual([]);
+    expect(phone.listRequests('POST', '/deletion')).toEqual([]);
+  });
+
+  test('are not reported as a failure while the order accepts a scan', async () => {
+    await launchWithRecordings('uploaded');
+
+    expect(screen.queryByText('Your scan wasn’t sent')).toBeNull();
+  });
 });

@@ -70,6 +70,14 @@ export class UploadQueue {
     }
   }
 
+  /** Retries an upload that was refused before the order accepted scans again. */
+  handleScanAllowed(): void {
+    const { status } = this;
+    if (status.phase === 'failed' && status.failure.kind === 'processing_started') {
+      this.retry();
+    }
+  }
+
   private findSubmittedSession(): ScanSession | null {
     const session = selectScanSession(this.runtime.store.getState(), this.orderId);
     return session?.isSubmitted ? session : null;

@@ -1,5 +1,6 @@
 import { ApiError, type ErrorCode, getErrorCode, isTemporaryError } from '../api/errors';
 import type { RejectionReason } from '../api/uploads';
+import type { Order } from '../domain/order';
 import type { PassNumber } from '../domain/scanSession';
 
 /** A stop that needs the player's decision. The recordings stay on the phone. */
@@ -45,4 +46,9 @@ export function classifyFailure(error: unknown): UploadFailure {
     default:
       return { kind: 'unexpected' };
   }
+}
+
+/** Why `order`, which accepts no new scan, refuses one. */
+export function getClosedOrderFailure(order: Order): UploadFailure {
+  return { kind: order.cancelledAt ? 'order_cancelled' : 'processing_started' };
 }

@@ -93,7 +93,7 @@ export function UploadFailureView({
         isVisible={dialog === 'delete'}
         isDestructive
         title="Delete these recordings?"
-        message="Both passes are removed from this phone. This can’t be undone."
+        message="They are removed from this phone. This can’t be undone."
         confirmLabel="Delete"
         cancelLabel="Keep them"
         onConfirm={deleteRecordings}

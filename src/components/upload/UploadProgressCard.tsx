@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOrder } from '../../hooks/useOrder';
-import { useUploadStatus } from '../../hooks/useUpload';
+import { useUploadFailure, useUploadStatus } from '../../hooks/useUpload';
 import {
   getOverallFraction,
   isInProgress,
@@ -43,6 +43,7 @@ export function UploadProgressCard({
   onPress,
 }: UploadProgressCardProps): ReactElement | null {
   const status = useUploadStatus();
+  const failure = useUploadFailure();
   const { data: order } = useOrder();
   if (isInProgress(status)) {
     return (
@@ -51,10 +52,10 @@ export function UploadProgressCard({
       </ListCard>
     );
   }
-  if (status.phase !== 'failed') {
+  if (!failure) {
     return null;
   }
-  const { icon, tone, title } = presentFailure(status.failure, order);
+  const { icon, tone, title } = presentFailure(failure, order);
   return (
     <ListCard>
       <ListRow

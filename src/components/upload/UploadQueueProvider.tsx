@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { isScanAllowed } from '../../domain/order';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useOrderId } from '../../hooks/useOrder';
+import { useOrder, useOrderId } from '../../hooks/useOrder';
 import { useRuntime } from '../../hooks/useRuntime';
 import {
   UploadQueueContext,
@@ -16,6 +17,7 @@ function UploadEffects(): null {
   const queue = useUploadQueue();
   const { phase } = useUploadStatus();
   const isAppActive = useIsAppActive();
+  const { data: order } = useOrder();
 
   useEffect(() => queue.start(), [queue]);
   useKeepAwake(phase === 'compressing' || phase === 'sending' || phase === 'retrying');
@@ -25,6 +27,12 @@ function UploadEffects(): null {
       queue.handleForeground();
     }
   }, [isAppActive, queue]);
+
+  useEffect(() => {
+    if (order && isScanAllowed(order)) {
+      queue.handleScanAllowed();
+    }
+  }, [order, queue]);
 
   useEffect(() => {
     if (phase === 'done' || phase === 'failed') {

@@ -10,7 +10,7 @@ import type { RejectionReason } from '../../api/uploads';
 import { isScanAllowed, type Order } from '../../domain/order';
 import type { PassNumber } from '../../domain/scanSession';
 import type { Tone } from '../../theme';
-import type { UploadFailure } from '../../upload/failures';
+import { getClosedOrderFailure, type UploadFailure } from '../../upload/failures';
 import type { IconGlyph } from '../ui';
 
 export type RecoveryAction =
@@ -122,7 +122,7 @@ function presentCause(failure: UploadFailure): FailurePresentation {
         tone: 'accent',
         title: 'This scan can’t be sent',
         message:
-          'It was deleted at your request, or replaced by another scan. Your recordings stay on this phone until you delete them.',
+          'Our copy was deleted, or replaced by another scan. Your recordings stay on this phone until you delete them.',
         actions: ['scan_again', 'delete'],
       };
     case 'unexpected':
@@ -147,6 +147,6 @@ export function presentFailure(
     (action) => action === 'retake' || action === 'scan_again'
   );
   return order && !isScanAllowed(order) && suggestsRecording
-    ? presentCause({ kind: order.cancelledAt ? 'order_cancelled' : 'processing_started' })
+    ? presentCause(getClosedOrderFailure(order))
     : presentation;
 }
