@@ -15,7 +15,7 @@ export interface LocalRecordings {
   sizeBytes: number | undefined;
 }
 
-export function hasStoredVideos({ items }: StoredData): boolean {
+function hasStoredVideos({ items }: StoredData): boolean {
   return items.some(({ kind }) => kind !== 'mesh');
 }
 

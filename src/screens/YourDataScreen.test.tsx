@@ -123,6 +123,31 @@ describe('deleting the videos', () => {
     expect(screen.getByText(consequence)).toBeOnTheScreen();
   });
 
+  test.each([
+    [
+      'a requested re-scan',
+      { storedSessionId: 'earlier' },
+      /need to film your scan again/,
+    ],
+    [
+      'a cancelled order',
+      { cancelledAt: '2027-01-05T10:00:00Z' },
+      /order is not affected/,
+    ],
+  ])(
+    'the dialog states the consequence for %s with recordings',
+    async (_, fields, consequence) => {
+      const orderFields = { videoDeleteBy: '2031-07-04', ...fields };
+      const order = await storeUnlockedOrder(phone, 'unlocked', orderFields);
+      await storeScan(phone, order.id);
+      await openYourData();
+
+      await pressButton(DELETE_LABEL);
+
+      expect(screen.getByText(consequence)).toBeOnTheScreen();
+    }
+  );
+
   test('declining sends no request', async () => {
     await openWithOrder('delivered');
     await pressButton(DELETE_LABEL);

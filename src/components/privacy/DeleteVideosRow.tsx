@@ -2,13 +2,14 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
+import { isScanAllowed } from '../../domain/order';
 import {
   getDeletionAvailability,
-  hasStoredVideos,
   type LocalRecordings,
   type StoredData,
 } from '../../domain/storedData';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOrder } from '../../hooks/useOrder';
 import { useVideoDeletion } from '../../hooks/useVideoDeletion';
 import {
   ConfirmDialog,
@@ -33,16 +34,16 @@ const FAILURE_DIALOG_TEXT = {
   cancelLabel: 'Not now',
 };
 
-function describeConsequence(data: StoredData): string {
+function describeConsequence(data: StoredData, needsLocalRecordings: boolean): string {
   if (data.deletionRequiresRescan) {
     return 'We can’t build your rest without them. Your order goes back to Unlocked, and you will need to scan again.';
   }
-  if (data.items.some(({ kind }) => kind === 'mesh')) {
-    return 'Your order is not affected. We keep the 3D shape, which has no face, until its deletion date.';
+  if (needsLocalRecordings) {
+    return 'You will need to film your scan again.';
   }
-  return hasStoredVideos(data) || data.deletion?.status === 'failed'
-    ? 'Your order is not affected.'
-    : 'You will need to film your scan again.';
+  return data.items.some(({ kind }) => kind === 'mesh')
+    ? 'Your order is not affected. We keep the 3D shape, which has no face, until its deletion date.'
+    : 'Your order is not affected.';
 }
 
 interface DeleteVideosRowProps {
@@ -57,16 +58,20 @@ export function DeleteVideosRow({
   onRequested,
 }: DeleteVideosRowProps): ReactElement {
   const isOnline = useIsOnline();
+  const { data: order } = useOrder();
   const deletion = useVideoDeletion();
   const [isConfirming, setIsConfirming] = useState(false);
   const availability = getDeletionAvailability(data, localRecordings);
+  const hasRecordings = localRecordings.fileCount > 0;
+  const needsLocalRecordings =
+    hasRecordings && order !== undefined && isScanAllowed(order);
   const isBlockedOffline = !isOnline && availability === 'available';
   const isDisabled = isBlockedOffline || availability === 'nothing_to_delete';
   const dialogText = deletion.isError
     ? FAILURE_DIALOG_TEXT
     : {
         title: 'Delete your videos?',
-        message: `${describeConsequence(data)} Deleting can’t be undone.`,
+        message: `${describeConsequence(data, needsLocalRecordings)} Deleting can’t be undone.`,
         confirmLabel: 'Delete videos',
         cancelLabel: 'Keep them',
       };
@@ -111,7 +116,7 @@ export function DeleteVideosRow({
         onConfirm={deleteVideos}
         onCancel={() => setIsConfirming(false)}
       >
-        {localRecordings.fileCount > 0 && (
+        {hasRecordings && (
           <Notice
             icon={Smartphone}
             tone="accent"

@@ -91,7 +91,7 @@ export function StoredItemList({
           title={`${formatCount(localRecordings.fileCount, 'recording')} on this phone`}
           detail="no sound"
           sizeBytes={localRecordings.sizeBytes}
-          schedule="Kept until your scan has arrived"
+          schedule="Kept until sent, or until you delete them"
         />
       )}
     </ListCard>
