@@ -1,10 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createOrderQuery } from '../api/orderQuery';
 import { isScanAllowed } from '../domain/order';
 import { hasRecordedPasses } from '../domain/scanSession';
 import { getClosedOrderFailure, type UploadFailure } from '../upload/failures';
 import type { UploadStatus } from '../upload/status';
 import type { UploadQueue } from '../upload/UploadQueue';
-import { useOrder, useScanSession } from './useOrder';
+import { useOrderId, useScanSession } from './useOrder';
+import { useRuntime } from './useRuntime';
 
 export const UploadQueueContext = createContext<UploadQueue | null>(null);
 
@@ -24,7 +27,11 @@ export function useUploadStatus(): UploadStatus {
 /** Why the recordings on this phone cannot be sent, also if they were never submitted. */
 export function useUploadFailure(): UploadFailure | null {
   const status = useUploadStatus();
-  const { data: order } = useOrder();
+  // Order Home mounts this right after its own fetch of the order.
+  const { data: order } = useQuery({
+    ...createOrderQuery(useRuntime().api, useOrderId()),
+    refetchOnMount: false,
+  });
   const session = useScanSession();
   if (status.phase === 'failed') {
     return status.failure;

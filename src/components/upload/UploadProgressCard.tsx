@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useOrder } from '../../hooks/useOrder';
 import { useUploadFailure, useUploadStatus } from '../../hooks/useUpload';
+import type { UploadFailure } from '../../upload/failures';
 import {
   getOverallFraction,
   isInProgress,
@@ -38,13 +39,27 @@ function ProgressRow({
   );
 }
 
+function FailureRow({
+  failure,
+  onPress,
+}: UploadProgressCardProps & { failure: UploadFailure }): ReactElement {
+  const { icon, tone, title } = presentFailure(failure, useOrder().data);
+  return (
+    <ListRow
+      title="Your scan wasn’t sent"
+      subtitle={title}
+      leading={<IconTile icon={icon} tone={tone} />}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Order Home's summary of a running or stopped upload. */
 export function UploadProgressCard({
   onPress,
 }: UploadProgressCardProps): ReactElement | null {
   const status = useUploadStatus();
   const failure = useUploadFailure();
-  const { data: order } = useOrder();
   if (isInProgress(status)) {
     return (
       <ListCard>
@@ -52,18 +67,11 @@ export function UploadProgressCard({
       </ListCard>
     );
   }
-  if (!failure) {
-    return null;
-  }
-  const { icon, tone, title } = presentFailure(failure, order);
   return (
-    <ListCard>
-      <ListRow
-        title="Your scan wasn’t sent"
-        subtitle={title}
-        leading={<IconTile icon={icon} tone={tone} />}
-        onPress={onPress}
-      />
-    </ListCard>
+    failure && (
+      <ListCard>
+        <FailureRow failure={failure} onPress={onPress} />
+      </ListCard>
+    )
   );
 }
