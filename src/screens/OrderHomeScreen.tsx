@@ -21,12 +21,13 @@ const TITLE = 'Your rest';
 
 export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): ReactElement {
   const orderId = useOrderId();
-  const { data: order, isError, isFetching, refetch } = useOrder();
+  const { data: order, isError, refetch } = useOrder();
   const session = useScanSession();
   const isBoardPrepared = useAppSelector((state) =>
     selectIsBoardPrepared(state, orderId)
   );
   const refresh = usePullToRefresh(refetch);
+  const [isChecking, setIsChecking] = useState(false);
   const [isScanAgainVisible, setIsScanAgainVisible] = useState(false);
 
   if (!order && isError) {
@@ -62,7 +63,10 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
   }
 
   async function checkForUpdates(): Promise<void> {
-    if ((await refetch()).isSuccess) {
+    setIsChecking(true);
+    const { isSuccess } = await refetch();
+    setIsChecking(false);
+    if (isSuccess) {
       showToast('Your order is up to date');
     }
   }
@@ -74,7 +78,7 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
       footer={
         <NextStepButton
           nextStep={nextStep}
-          isChecking={isFetching}
+          isChecking={isChecking}
           onCheckForUpdates={checkForUpdates}
           onNavigate={openRoute}
         />
