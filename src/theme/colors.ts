@@ -1,6 +1,7 @@
 export const lightColors = {
   background: '#F5F3EF',
   surface: '#FFFFFF',
+  surfaceRaised: '#FFFFFF',
   muted: '#EAE7E1',
   border: '#DCD8D0',
   text: '#1B2422',
@@ -24,6 +25,7 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   background: '#101614',
   surface: '#1B2321',
+  surfaceRaised: '#414E4B',
   muted: '#27302E',
   border: '#34403D',
   text: '#F1F4F2',

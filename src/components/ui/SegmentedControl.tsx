@@ -59,7 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.sm,
   },
   selectedSegment: {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: '0 1px 3px rgba(12, 20, 18, 0.16)',
   },
 }));
