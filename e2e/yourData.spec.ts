@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import {
   ARTIFACT_DIRECTORY,
   API_URL,
   SERVER_DATA_DIRECTORY,
+  SERVER_ENVIRONMENT,
 } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
@@ -31,6 +33,12 @@ async function unlockUploadedOrder(phone, staff) {
   return order;
 }
 
+/** Separates the scan date from the delivery date, which would otherwise both be today. */
+function backdateScan(order) {
+  const statement = `UPDATE orders SET scanned_at = scanned_at - interval '20 days' WHERE id = '${order.id}'`;
+  execFileSync('psql', [SERVER_ENVIRONMENT.DATABASE_URL, '--command', statement]);
+}
+
 async function deliverOrder(phone, staff, order) {
   await publishMesh(staff, order.id);
   await placeAndConfirm(phone);
@@ -53,6 +61,7 @@ test('acceptance check 11: a delivered order shows delivery + 90 days, and its v
   const order = await unlockUploadedOrder(phone, staff);
   // The request stays open until the staff have erased this copy.
   await runAdmin('download-scan', order.id, `${ARTIFACT_DIRECTORY}/results/${order.id}`);
+  backdateScan(order);
   const { deliveredAt } = await deliverOrder(phone, staff, order);
   await phone.tap(/^Your data/);
   await expect(
