@@ -1,20 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { hashFrames, listTrackTypes } from '../dev/headless/videos';
 import { recordScan } from './support/capture';
-import { ROOT_DIRECTORY } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { listScanFiles } from './support/phoneStorage';
 import {
   confirmPlacement,
   dragRest,
   dragSlider,
+  MANNEQUIN_PATH,
   openPlacement,
 } from './support/placement';
 import { finishBriefing, prepareBoard } from './support/prepare';
 import { runAdmin } from './support/staff';
 import { SAMPLE_PATHS, waitForArrival } from './support/upload';
-
-const MANNEQUIN_PATH = `${ROOT_DIRECTORY}/dev/samples/mannequin_mm.glb`;
 
 async function runAdminForJson(...args) {
   return JSON.parse(await runAdmin(...args));

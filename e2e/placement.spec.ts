@@ -74,7 +74,7 @@ test('acceptance check 10: a confirmed placement is read-only on a later visit',
   phone,
   staff,
 }) => {
-  const { order, geometry } = await openNewOrder(phone, staff);
+  await openNewOrder(phone, staff);
   const suggested = await locateRest(phone);
   await dragRest(phone, -20, 12);
   await expect
@@ -94,8 +94,16 @@ test('acceptance check 10: a confirmed placement is read-only on a later visit',
   await dragRest(phone, 40, 0);
   await phone.tap('Reset the view');
   await expect.poll(() => locateRest(phone)).toEqual(confirmed);
+});
 
-  // The maker builds from the frame that the player saw.
+test('the maker builds from the frame that the player saw', async ({ phone, staff }) => {
+  const { order, geometry } = await openNewOrder(phone, staff);
+  await dragRest(phone, -20, 12);
+  await dragSlider(phone, 'Rotate', 0.7);
+  await dragSlider(phone, 'Tilt', 1.2);
+
+  await confirmPlacement(phone);
+
   const { placement, frameInMesh } = await staff.send(
     'GET',
     `/orders/${order.id}/placement`

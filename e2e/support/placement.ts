@@ -3,11 +3,12 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { ROOT_DIRECTORY } from './environment';
 
+export const MANNEQUIN_PATH = `${ROOT_DIRECTORY}/dev/samples/mannequin_mm.glb`;
 const DRAG_STEP_COUNT = 6;
 
 /** Publishes the mannequin, head included, for an order from Uploaded to Ready to place. */
 export async function publishMesh(staff, orderId) {
-  const glb = await readFile(`${ROOT_DIRECTORY}/dev/samples/mannequin_mm.glb`);
+  const glb = await readFile(MANNEQUIN_PATH);
   const form = new FormData();
   form.set('file', new Blob([glb]), 'mannequin.glb');
   form.set('units', 'mm');
