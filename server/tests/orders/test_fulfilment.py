@@ -2,6 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
+from tests.responses import get_error
+
 SCANNED_AT = datetime(2027, 2, 1, 9, tzinfo=UTC)
 NOW = "2027-03-10T15:00:00Z"
 
@@ -42,7 +44,7 @@ class TestProcessing:
     def test_other_statuses_are_refused(self, create_order, post_action, status):
         response = post_action(create_order(status=status), "processing")
 
-        assert (response.status_code, response.json()["error"]) == (409, "invalid_status")
+        assert get_error(response) == (409, "invalid_status")
 
 
 class TestRescan:

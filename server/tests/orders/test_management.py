@@ -125,41 +125,41 @@ class TestListing:
 
 class TestCorrection:
     @pytest.fixture
-    def correct(self, staff_client):
+    def correct_order(self, staff_client):
         return lambda order, **fields: staff_client.patch(f"/staff/orders/{order.id}", json=fields)
 
     def test_size_correction_keeps_the_player_signed_in(
-        self, client, create_order, correct, player_headers
+        self, client, create_order, correct_order, player_headers
     ):
         order = create_order()
 
-        correct(order, instrument="viola", size="16½")
+        correct_order(order, instrument="viola", size="16½")
 
         response = client.get(f"/orders/{order.id}", headers=player_headers(order))
         assert response.json()["size"] == '16.5"'
 
-    def test_new_instrument_needs_a_size_that_fits(self, create_order, correct):
-        assert correct(create_order(), instrument="viola").status_code == 422
+    def test_new_instrument_needs_a_size_that_fits(self, create_order, correct_order):
+        assert correct_order(create_order(), instrument="viola").status_code == 422
 
-    def test_new_code_goes_to_the_new_address_only(self, create_order, correct, mailer):
-        correct(create_order(), email="new@example.com")
+    def test_new_code_goes_to_the_new_address_only(self, create_order, correct_order, mailer):
+        correct_order(create_order(), email="new@example.com")
 
         assert [message.recipient for message in mailer.messages] == ["new@example.com"]
 
-    def test_unchanged_address_keeps_the_code(self, create_order, correct):
+    def test_unchanged_address_keeps_the_code(self, create_order, correct_order):
         order = create_order()
 
-        assert correct(order, email=order.email).json()["code"] is None
+        assert correct_order(order, email=order.email).json()["code"] is None
 
-    def test_size_is_fixed_once_the_placement_is_confirmed(self, create_order, correct):
-        response = correct(create_order(status="placement_confirmed"), size="3/4")
+    def test_size_is_fixed_once_the_placement_is_confirmed(self, create_order, correct_order):
+        response = correct_order(create_order(status="placement_confirmed"), size="3/4")
 
         assert response.json()["error"] == "invalid_status"
 
-    def test_empty_correction_is_refused(self, create_order, correct):
-        assert correct(create_order()).status_code == 422
+    def test_empty_correction_is_refused(self, create_order, correct_order):
+        assert correct_order(create_order()).status_code == 422
 
-    def test_cancelled_order_is_not_corrected(self, create_order, correct):
+    def test_cancelled_order_is_not_corrected(self, create_order, correct_order):
         order = create_order(cancelled_at=datetime(2027, 1, 1, tzinfo=UTC))
 
-        assert correct(order, size="3/4").json()["error"] == "order_cancelled"
+        assert correct_order(order, size="3/4").json()["error"] == "order_cancelled"

@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from spalla.unlock.lockout import get_client_network
 from spalla.unlock.models import UnlockFailure
+from tests.responses import get_error
 from tests.unlock.attempts import CODE, WRONG_CODE
 
 
@@ -34,7 +35,7 @@ class TestDeviceLimit:
 
         response = unlock()
 
-        assert (response.status_code, response.json()["error"]) == (429, "locked")
+        assert get_error(response) == (429, "locked")
         assert (response.json()["retryAfterS"], response.headers["Retry-After"]) == (600, "600")
 
     def test_already_used_counts_as_a_failure(self, order, unlock):

@@ -5,14 +5,11 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from tests.responses import get_error
 from tests.uploads.phone import CONSENT, list_staged_ids
 
 CONTENT = bytes(range(100))
 MEGABYTE = 1024 * 1024
-
-
-def get_error(response):
-    return response.status_code, response.json()["error"]
 
 
 def test_the_first_upload_marks_the_order_scanned(phone):
