@@ -5,6 +5,7 @@ from fastapi import APIRouter, Header, Request, Response
 from fastapi.responses import StreamingResponse
 
 from spalla.dependencies import Context, PlayerOrder, StaffName
+from spalla.schemas import BINARY_SCHEMA
 from spalla.uploads import chunks, downloads, service
 from spalla.uploads.schemas import CreatedUpload, ScanManifest, UploadCreation, UploadState
 
@@ -12,7 +13,7 @@ router = APIRouter(tags=["uploads"])
 staff_router = APIRouter()
 
 UPLOAD_PATH = "/orders/{order_id}/uploads/{remote_file_id}"
-_BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
+_BINARY_CONTENT = {"schema": BINARY_SCHEMA}
 _BYTE_COUNT_HEADER = {"schema": {"type": "integer"}}
 
 
