@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { networkSwitch } from '../../dev/standIns/coreSwitches';
+import { screen } from '@testing-library/react-native';
 import { uploadSpeedSwitch } from '../../dev/standIns/upload/switches';
+import { pressButton, setNetwork } from '../../dev/testing/interactions';
 import {
   advanceTime,
   launchApp,
@@ -22,15 +22,10 @@ beforeEach(async () => {
   phone.switches.set(uploadSpeedSwitch, '1 Mbit/s');
 });
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function openUploadScreen(elapsedMs = 0) {
   await launchApp(phone);
   await advanceTime(elapsedMs);
-  await press(/\d% |Your scan wasn’t sent/);
+  await pressButton(/\d% |Your scan wasn’t sent/);
 }
 
 function listKeepAwakeEvents() {
@@ -59,7 +54,7 @@ test('a finished upload leads to Order Home with the status Uploaded', async () 
     screen.getByRole('heading', { name: 'Your scan has arrived' })
   ).toBeOnTheScreen();
 
-  await press('Back to your order');
+  await pressButton('Back to your order');
 
   expect(screen.getByRole('button', { name: 'Check for updates' })).toBeOnTheScreen();
 });
@@ -78,7 +73,7 @@ test('the screen stays awake until the last byte is sent', async () => {
 test('offline, it says that it is waiting for a connection', async () => {
   await openUploadScreen(1100);
 
-  act(() => phone.switches.set(networkSwitch, 'offline'));
+  await setNetwork(phone, 'offline');
   await advanceTime();
 
   expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
@@ -91,7 +86,7 @@ test('"Try now" ends the countdown to the next attempt', async () => {
   expect(screen.getByText('Trying again in 1 s')).toBeOnTheScreen();
   restore();
 
-  await press('Try now');
+  await pressButton('Try now');
 
   expect(screen.getByText('Sending · 0 of 0.5 MB')).toBeOnTheScreen();
 });
@@ -102,7 +97,7 @@ test('a pass that was damaged on the way can be sent again', async () => {
   expect(screen.getByText(/damaged on the way/)).toBeOnTheScreen();
   restore();
 
-  await press('Send pass 1 again');
+  await pressButton('Send pass 1 again');
   await advanceTime(9000);
 
   expect(
@@ -114,8 +109,8 @@ test('retaking a rejected pass keeps only the other recording', async () => {
   rejectUploads(phone, 'too_short');
   await openUploadScreen(9000);
 
-  await press('Retake pass 1');
-  await press('Retake');
+  await pressButton('Retake pass 1');
+  await pressButton('Retake');
 
   expect(await listSessionFiles(phone)).toEqual(['pass-2.mp4']);
 });
@@ -124,8 +119,8 @@ test('"Scan again" asks for consent before it replaces anything', async () => {
   refuseRequests(phone, 'POST', 410, 'session_gone');
   await openUploadScreen();
 
-  await press('Scan again');
-  await press('Start a new scan');
+  await pressButton('Scan again');
+  await pressButton('Start a new scan');
 
   expect(
     screen.getByRole('heading', { name: 'Who is being scanned?' })
@@ -137,9 +132,9 @@ test('once processing has started, the recordings go only on confirmation', asyn
   phone.order.status = 'processing';
   await openUploadScreen();
 
-  await press('Delete these recordings');
+  await pressButton('Delete these recordings');
   const filesBeforeConfirmation = await listSessionFiles(phone);
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(filesBeforeConfirmation).toContain('pass-1.mp4');
   expect(await listSessionFiles(phone)).toEqual([]);
@@ -173,7 +168,7 @@ test('a scan that processing stopped is sent once the maker asks for a new one',
   await advanceTime(1000);
   Object.assign(phone.order, { status: 'unlocked', rescanReason: 'Send the newer one.' });
 
-  await press('Check for updates');
+  await pressButton('Check for updates');
   await advanceTime(12_000);
 
   expect(phone.order.storedSessionId).toBe(phone.session.id);
@@ -193,9 +188,9 @@ describe('recordings that were never submitted', () => {
   ])('can be deleted on their own once %s', async (_, status, orderFields) => {
     await launchWithRecordings(status, orderFields);
 
-    await press(/Your scan wasn’t sent/);
-    await press('Delete these recordings');
-    await press('Delete');
+    await pressButton(/Your scan wasn’t sent/);
+    await pressButton('Delete these recordings');
+    await pressButton('Delete');
 
     expect(await phone.blobs.listPaths()).toEqual([]);
     expect(phone.listRequests('POST', '/deletion')).toEqual([]);

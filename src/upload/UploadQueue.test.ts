@@ -1,4 +1,5 @@
 import { uploadSpeedSwitch } from '../../dev/standIns/upload/switches';
+import { advanceTime } from '../../dev/testing/renderApp';
 import {
   COMPRESSED_BYTES,
   createPhoneWithSubmittedScan,
@@ -8,8 +9,6 @@ import {
 } from '../../dev/testing/upload';
 import { passRecorded, scanSubmitted } from '../store/scansSlice';
 import { discardPasses, discardScan, startScan } from '../store/scanThunks';
-
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
 const ALL_FILES = ['pass-1.mp4', 'pass-2.mp4', 'upload/pass-1.mp4', 'upload/pass-2.mp4'];
 

@@ -1,6 +1,7 @@
 import { createFakeApi } from '../../dev/fakeApi';
 import { networkSwitch } from '../../dev/standIns/coreSwitches';
 import { uploadSpeedSwitch } from '../../dev/standIns/upload/switches';
+import { advanceTime } from '../../dev/testing/renderApp';
 import {
   COMPRESSED_BYTES,
   createPhoneWithSubmittedScan,
@@ -11,8 +12,6 @@ import {
   startQueue,
 } from '../../dev/testing/upload';
 import { STALL_TIMEOUT_MS } from './sendPass';
-
-const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 
 let phone;
 
