@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   getMissingPassNumber,
-  getRecordedPasses,
+  hasRecordedPasses,
   type PassNumber,
   type RecordedPass,
   type ScanSession,
@@ -52,8 +52,7 @@ export const scansSlice = createSlice({
   selectors: {
     selectScanSession: (state, orderId: string): ScanSession | undefined =>
       state[orderId],
-    selectHasRecordings: (state) =>
-      Object.values(state).some((session) => getRecordedPasses(session).length > 0),
+    selectHasRecordings: (state) => Object.values(state).some(hasRecordedPasses),
   },
 });
 

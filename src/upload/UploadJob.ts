@@ -5,7 +5,7 @@ import type { Runtime } from '../runtime/createRuntime';
 import { partSaved, selectUploadPart } from '../store/uploadsSlice';
 import { runAbortable, sleep, throwIfAborted } from './abort';
 import { MAX_CHUNK_BYTES } from './chunkSize';
-import type { Activity, PassProgress, UploadProgress } from './status';
+import type { Activity, PassUploadProgress, UploadProgress } from './status';
 import { ThroughputMeter } from './ThroughputMeter';
 
 /** The state that the steps of one upload share. Once aborted, it saves and reports nothing. */
@@ -19,7 +19,7 @@ export class UploadJob {
   private readonly meter = new ThroughputMeter();
   private backoffController: AbortController | null = null;
   private activity: Activity;
-  private passes: Record<PassNumber, PassProgress>;
+  private passes: Record<PassNumber, PassUploadProgress>;
 
   constructor(
     readonly runtime: Runtime,
@@ -87,7 +87,7 @@ export class UploadJob {
     this.publishProgress();
   }
 
-  reportPass(passNumber: PassNumber, pass: PassProgress): void {
+  reportPass(passNumber: PassNumber, pass: PassUploadProgress): void {
     this.passes = { ...this.passes, [passNumber]: pass };
     this.publishProgress();
   }
@@ -101,7 +101,7 @@ export class UploadJob {
     this.reportPass(passNumber, { stage: 'compressed', bytesSent, bytesTotal });
   }
 
-  private readPassProgress(passNumber: PassNumber): PassProgress {
+  private readPassProgress(passNumber: PassNumber): PassUploadProgress {
     const part = this.findPart(passNumber);
     return part
       ? { stage: 'compressed', bytesSent: part.bytesSent, bytesTotal: part.bytesTotal }

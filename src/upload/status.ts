@@ -1,7 +1,7 @@
 import { PASS_NUMBERS, type PassNumber } from '../domain/scanSession';
 import type { UploadFailure } from './failures';
 
-export type PassProgress =
+export type PassUploadProgress =
   | { stage: 'queued' }
   | { stage: 'compressing'; fraction: number }
   | { stage: 'compressed'; bytesSent: number; bytesTotal: number };
@@ -11,7 +11,9 @@ export type Activity =
   | { phase: 'sending'; passNumber: PassNumber; bytesPerSecond: number | null }
   | { phase: 'retrying'; retryAtMs: number };
 
-export type UploadProgress = Activity & { passes: Record<PassNumber, PassProgress> };
+export type UploadProgress = Activity & {
+  passes: Record<PassNumber, PassUploadProgress>;
+};
 
 export type UploadStatus =
   | { phase: 'idle' | 'done' }
@@ -25,7 +27,7 @@ export function isInProgress(status: UploadStatus): status is UploadProgress {
   return 'passes' in status;
 }
 
-function getPassFraction(pass: PassProgress): number {
+function getPassFraction(pass: PassUploadProgress): number {
   switch (pass.stage) {
     case 'queued':
       return 0;

@@ -7,7 +7,10 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Timer from 'lucide-react-native/icons/timer';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { RejectionReason } from '../../api/uploads';
+import { MIN_FREE_BYTES } from '../../capture/storage';
+import { formatMegabytes } from '../../domain/format';
 import { isScanAllowed, type Order } from '../../domain/order';
+import { MAX_PASS_DURATION_S, MIN_PASS_DURATION_S } from '../../domain/passQuality';
 import type { PassNumber } from '../../domain/scanSession';
 import type { Tone } from '../../theme';
 import { getClosedOrderFailure, type UploadFailure } from '../../upload/failures';
@@ -49,12 +52,12 @@ function presentRejection(
     case 'too_short':
       return presentDuration(
         `Pass ${passNumber} is too short`,
-        'Each pass needs at least 20 seconds.'
+        `Each pass needs at least ${MIN_PASS_DURATION_S} seconds.`
       );
     case 'too_long':
       return presentDuration(
         `Pass ${passNumber} is too long`,
-        'Each pass can last up to 4 minutes.'
+        `Each pass can last up to ${MAX_PASS_DURATION_S / 60} minutes.`
       );
     case 'checksum_mismatch':
       return presentDamage('It was damaged on the way to us.');
@@ -86,8 +89,7 @@ function presentCause(failure: UploadFailure): FailurePresentation {
         icon: HardDrive,
         tone: 'accent',
         title: 'Your phone is full',
-        message:
-          'Your recordings are safe, but we need room to prepare them. Free up about 500 MB, then come back.',
+        message: `Your recordings are safe, but we need room to prepare them. Free up about ${formatMegabytes(MIN_FREE_BYTES)}, then come back.`,
         actions: ['retry', 'go_back'],
       };
     case 'file_missing':
