@@ -6,5 +6,5 @@ with skip_garbage_collection():
     from dev.context import create_dev_context
     from spalla.commands import create_cli
 
-if __name__ == "__main__":
-    create_cli(create_dev_context)(prog_name="npm run admin --")
+    if __name__ == "__main__":
+        create_cli(create_dev_context)(prog_name="npm run admin --")

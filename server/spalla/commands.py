@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from functools import cache
+from importlib import import_module
 from typing import Any
 
 import typer
@@ -12,16 +13,33 @@ from typer.core import TyperGroup
 from spalla.context import AppContext
 from spalla.errors import DomainError, describe_validation_errors
 from spalla.media.store import MediaStoreError
-from spalla.meshes import commands as meshes
-from spalla.orders import commands as orders
-from spalla.placement import commands as placement
-from spalla.retention import commands as retention
-from spalla.staff import commands as staff
-from spalla.unlock import commands as unlock
-from spalla.uploads import commands as uploads
+
+FEATURE_NAMES = ("orders", "unlock", "uploads", "meshes", "placement", "retention", "staff")
 
 
-class ErrorReportingGroup(TyperGroup):
+class LazyGroup(TyperGroup):
+    """Imports the features' `commands` modules in order, until one has the requested command."""
+
+    def get_command(self, ctx: Any, cmd_name: str) -> Any:
+        for feature_name in FEATURE_NAMES:
+            self._load_feature(feature_name)
+            if cmd_name in self.commands:
+                break
+        return super().get_command(ctx, cmd_name)
+
+    def list_commands(self, ctx: Any) -> list[str]:
+        for feature_name in FEATURE_NAMES:
+            self._load_feature(feature_name)
+        return super().list_commands(ctx)
+
+    def _load_feature(self, feature_name: str) -> None:
+        cli = typer.Typer(rich_markup_mode=self.rich_markup_mode)
+        cli.add_typer(import_module(f"spalla.{feature_name}.commands").commands)
+        for command in typer.main.get_group(cli).commands.values():
+            self.add_command(command)
+
+
+class ErrorReportingGroup(LazyGroup):
     """Reports an expected failure as one line on stderr and exit code 1."""
 
     def invoke(self, ctx: Any) -> Any:
@@ -39,8 +57,10 @@ class ErrorReportingGroup(TyperGroup):
 
 
 def create_cli(load_context: Callable[[], AppContext]) -> typer.Typer:
-    cli = typer.Typer(
+    return typer.Typer(
         cls=ErrorReportingGroup,
+        # Typer needs a callback to build a group that has no commands yet.
+        callback=lambda: None,
         help="Manage Spalla orders.",
         context_settings={"obj": cache(load_context)},
         no_args_is_help=True,
@@ -48,6 +68,3 @@ def create_cli(load_context: Callable[[], AppContext]) -> typer.Typer:
         rich_markup_mode=None,
         pretty_exceptions_enable=False,
     )
-    for feature in (orders, unlock, uploads, meshes, placement, retention, staff):
-        cli.add_typer(feature.commands)
-    return cli

@@ -1,42 +1,22 @@
-"""The definitions of anchor, rotation and tilt. docs/meshes.md states them in words."""
-
-import io
+"""The definitions of rotation and tilt. docs/meshes.md states them in words."""
 
 import numpy as np
-import trimesh
-from scipy.spatial.transform import Rotation
 
-from spalla.errors import DomainError, ErrorCode
 from spalla.placement.schemas import Placement, RestFrame
 
-ANCHOR_TOLERANCE_MM = 1.0
-NORMAL_RADIUS_MM = 20.0
 ZERO_DIRECTION = np.array([np.cos(np.radians(35)), np.sin(np.radians(35)), 0])
-
-
-def measure_surface_normal(glb: bytes, anchor: list[float]) -> list[float]:
-    """Return the smoothed normal at `anchor`, or raise if the rest cannot be anchored there."""
-    # `load_mesh` would copy the geometry without the file's normals.
-    [mesh] = trimesh.load_scene(io.BytesIO(glb), "glb", process=False).geometry.values()
-    _check_anchor(mesh, anchor)
-    distances = np.linalg.norm(mesh.vertices - anchor, axis=1)
-    normals = mesh.vertex_normals[distances <= max(NORMAL_RADIUS_MM, distances.min())]
-    is_same_side = normals @ mesh.vertex_normals[distances.argmin()] > 0
-    return _normalise_vector(normals[is_same_side].sum(axis=0))
 
 
 def build_rest_frame(placement: Placement, surface_normal: list[float]) -> RestFrame:
     normal = np.array(surface_normal)
-    zero_axis = _normalise_vector(ZERO_DIRECTION - (ZERO_DIRECTION @ normal) * normal)
-    length_axis = Rotation.from_rotvec(normal * placement.rotation_deg, degrees=True).apply(
-        zero_axis
-    )
-    top_normal = Rotation.from_rotvec(length_axis * placement.tilt_deg, degrees=True).apply(normal)
+    zero_axis = normalise_vector(ZERO_DIRECTION - (ZERO_DIRECTION @ normal) * normal)
+    length_axis = _rotate_vector(np.array(zero_axis), normal, placement.rotation_deg)
+    top_normal = _rotate_vector(normal, length_axis, placement.tilt_deg)
     return RestFrame(
         anchor=placement.anchor,
         surface_normal=surface_normal,
-        length_axis=_normalise_vector(length_axis),
-        top_normal=_normalise_vector(top_normal),
+        length_axis=normalise_vector(length_axis),
+        top_normal=normalise_vector(top_normal),
     )
 
 
@@ -45,32 +25,18 @@ def transform_frame(frame: RestFrame, matrix: list[list[float]]) -> RestFrame:
     linear, translation = np.array(matrix)[:3, :3], np.array(matrix)[:3, 3]
     return RestFrame(
         anchor=(linear @ frame.anchor + translation).tolist(),
-        surface_normal=_normalise_vector(linear @ frame.surface_normal),
-        length_axis=_normalise_vector(linear @ frame.length_axis),
-        top_normal=_normalise_vector(linear @ frame.top_normal),
+        surface_normal=normalise_vector(linear @ frame.surface_normal),
+        length_axis=normalise_vector(linear @ frame.length_axis),
+        top_normal=normalise_vector(linear @ frame.top_normal),
     )
 
 
-def _check_anchor(mesh: trimesh.Trimesh, anchor: list[float]) -> None:
-    # The neck's cap is a fan around the last vertex.
-    is_cap = (mesh.faces == len(mesh.vertices) - 1).any(axis=1)
-    triangles = mesh.triangles[~is_cap & (mesh.area_faces > 0)]
-    closest_points = trimesh.triangles.closest_point(
-        triangles, np.tile(anchor, (len(triangles), 1))
-    )
-    distance_mm = np.nanmin(np.linalg.norm(closest_points - anchor, axis=1))
-    if distance_mm > ANCHOR_TOLERANCE_MM:
-        raise DomainError(
-            ErrorCode.ANCHOR_OFF_MESH,
-            f"The anchor is {distance_mm:.1f} mm from the body's surface, "
-            f"expected at most {ANCHOR_TOLERANCE_MM:g} mm.",
-        )
-    if anchor[0] < 0:
-        raise DomainError(
-            ErrorCode.ANCHOR_OFF_MESH,
-            f"anchorX is {anchor[0]:g}, expected at least 0: the rest sits on the player's left.",
-        )
-
-
-def _normalise_vector(vector: np.ndarray) -> list[float]:
+def normalise_vector(vector: np.ndarray) -> list[float]:
     return [float(component) for component in vector / np.linalg.norm(vector)]
+
+
+def _rotate_vector(vector: np.ndarray, axis: np.ndarray, angle_deg: float) -> np.ndarray:
+    """Rotate `vector` about the unit vector `axis`, which is perpendicular to it."""
+    angle = np.radians(angle_deg)
+    rotated: np.ndarray = vector * np.cos(angle) + np.cross(axis, vector) * np.sin(angle)
+    return rotated

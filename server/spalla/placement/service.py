@@ -1,4 +1,4 @@
-"""Placement rules. `geometry` is imported where it is used, since trimesh is slow to import."""
+"""Placement rules. `geometry` and `surface` are imported on use: NumPy and trimesh load slowly."""
 
 from uuid import UUID
 
@@ -29,7 +29,7 @@ def confirm_placement(
     context: AppContext, order_id: UUID, request: schemas.PlacementRequest
 ) -> schemas.Placement:
     """Store the placement and lock it. Of concurrent calls, one succeeds."""
-    from spalla.placement.geometry import measure_surface_normal
+    from spalla.placement.surface import measure_surface_normal
 
     with context.begin() as session:
         mesh = _require_editable(session, get_order(session, order_id), request.mesh_id)
