@@ -45,10 +45,10 @@ async def _write_body(context: AppContext, upload: Upload, offset: int, request:
     staged = service.get_staged_upload(context, upload.id)
     async with staged.open_writer(offset) as writer, aclosing(_read_blocks(request)) as blocks:
         _check_end_offset(upload, offset + int(request.headers.get("content-length", 0)))
-        async for block in blocks:
-            offset += len(block)
+        async for parts in blocks:
+            offset += sum(map(len, parts))
             _check_end_offset(upload, offset)
-            await writer.write_block(block)
+            await writer.write_block(*parts)
 
 
 def _check_end_offset(upload: Upload, end_offset: int) -> None:
@@ -57,7 +57,7 @@ def _check_end_offset(upload: Upload, end_offset: int) -> None:
         raise DomainError(ErrorCode.PAYLOAD_TOO_LARGE, message)
 
 
-async def _read_blocks(request: Request) -> AsyncGenerator[bytes, None]:
+async def _read_blocks(request: Request) -> AsyncGenerator[list[bytes], None]:
     """Group the body into blocks. A cut or idle body ends early, and what arrived is kept."""
     stream = request.stream()
     parts: list[bytes] = []
@@ -68,7 +68,7 @@ async def _read_blocks(request: Request) -> AsyncGenerator[bytes, None]:
                 parts.append(await anext(stream))
             byte_count += len(parts[-1])
             if byte_count >= WRITE_BLOCK_BYTES:
-                yield b"".join(parts)
+                yield parts
                 parts, byte_count = [], 0
     if byte_count:
-        yield b"".join(parts)
+        yield parts

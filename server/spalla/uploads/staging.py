@@ -16,10 +16,13 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
 
-from aiofiles.threadpool.binary import AsyncFileIO
+import aiofiles.os
 
 FENCING_TOKEN_BYTES = 16
 LOCK_POLL_INTERVAL_S = 0.005
+MAX_WRITE_PARTS = os.sysconf("SC_IOV_MAX")
+
+write_parts = aiofiles.os.wrap(os.writev)
 
 
 class NotWriterError(Exception):
@@ -48,26 +51,29 @@ def _sync_path(path: Path) -> int:
 class ChunkWriter:
     """Appends to the data file for as long as its fencing token is the current one."""
 
-    def __init__(self, data_file: AsyncFileIO, lock_descriptor: int) -> None:
-        self._data_file = data_file
+    def __init__(self, data_descriptor: int, lock_descriptor: int) -> None:
+        self._data_descriptor = data_descriptor
         self._lock_descriptor = lock_descriptor
         self._fencing_token = secrets.token_bytes(FENCING_TOKEN_BYTES)
 
     async def claim_file(self, offset: int) -> None:
         async with self._hold_lock():
-            if os.fstat(self._data_file.fileno()).st_size != offset:
+            if os.fstat(self._data_descriptor).st_size != offset:
                 raise NotWriterError
             os.pwrite(self._lock_descriptor, self._fencing_token, 0)
 
-    async def write_block(self, block: bytes) -> None:
+    async def write_block(self, *parts: bytes) -> None:
+        """Append `parts` in order. They are joined, which copies them, only after a short write."""
         async with self._hold_lock():
-            if os.fstat(self._data_file.fileno()).st_nlink == 0:
+            if os.fstat(self._data_descriptor).st_nlink == 0:
                 raise FileNotFoundError("The staged upload was removed during the request.")
             if os.pread(self._lock_descriptor, FENCING_TOKEN_BYTES, 0) != self._fencing_token:
                 raise NotWriterError
-            remainder = memoryview(block)
-            while remainder:
-                remainder = remainder[await self._data_file.write(remainder) :]
+            while True:
+                byte_count = await write_parts(self._data_descriptor, parts[:MAX_WRITE_PARTS])
+                if byte_count == sum(map(len, parts)):
+                    return
+                parts = (b"".join(parts)[byte_count:],)
 
     @asynccontextmanager
     async def _hold_lock(self) -> AsyncIterator[None]:
@@ -150,8 +156,7 @@ class StagedUpload:
             self.lock_path.open("r+b", buffering=0) as lock_file,
             open(self.data_path, "ab", buffering=0, opener=_open_existing_file) as data_file,
         ):
-            async_file = AsyncFileIO(data_file, asyncio.get_running_loop(), executor=None)
-            writer = ChunkWriter(async_file, lock_file.fileno())
+            writer = ChunkWriter(data_file.fileno(), lock_file.fileno())
             await writer.claim_file(offset)
             yield writer
 

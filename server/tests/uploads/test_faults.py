@@ -12,10 +12,10 @@ from uuid import UUID
 
 import pytest
 import uvicorn
-from aiofiles.threadpool.binary import AsyncFileIO
 
+from spalla.app import create_app
 from spalla.media.store import MediaStoreError
-from spalla.uploads import chunks
+from spalla.uploads import chunks, staging
 from spalla.uploads.service import get_staged_upload
 from tests.processes import find_free_port, run_dev_api, wait_until
 from tests.uploads.killed_worker import kill_worker_during_job
@@ -30,10 +30,11 @@ def media_store(s3_store):
 
 
 @pytest.fixture
-def api_address(app, monkeypatch):
+def api_address(context, monkeypatch):
     """The address of a real HTTP server in this process, which writes each part as it arrives."""
     monkeypatch.setattr(chunks, "WRITE_BLOCK_BYTES", 1)
     port = find_free_port()
+    app = create_app(context)
     server = uvicorn.Server(uvicorn.Config(app, port=port, lifespan="off", log_config=None))
     thread = threading.Thread(target=server.run)
     thread.start()
@@ -144,18 +145,17 @@ def test_a_request_displaces_one_stalled_in_another_process(phone, dev_environme
 
 def test_a_full_disk_is_a_temporary_error(phone, assert_recovery):
     upload_id = phone.start_upload(create_pass(1))
-    write = AsyncFileIO.write
     free_bytes = 100
 
-    async def write_until_full(file, block):
+    async def write_until_full(descriptor, parts):
         nonlocal free_bytes
         if free_bytes == 0:
             raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
-        written_count = await write(file, block[:free_bytes])
+        written_count = os.write(descriptor, b"".join(parts)[:free_bytes])
         free_bytes -= written_count
         return written_count
 
-    with patch.object(AsyncFileIO, "write", write_until_full):
+    with patch.object(staging, "write_parts", write_until_full):
         response = phone.put_chunk(upload_id, 0, create_pass(1))
 
     assert (response.status_code, response.json()["error"]) == (507, "storage_full")

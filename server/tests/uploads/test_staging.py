@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from spalla.uploads.staging import NotWriterError, StagedUpload
+from spalla.uploads.staging import MAX_WRITE_PARTS, NotWriterError, StagedUpload
 
 pytestmark = pytest.mark.anyio
 
@@ -67,6 +67,15 @@ async def test_concurrent_copies_of_a_block_write_it_once(staged):
 
     assert results.count(None) == 1
     assert staged.data_path.read_bytes() == b"abc"
+
+
+async def test_a_block_with_more_parts_than_iov_max_is_written_completely(staged):
+    parts = [index.to_bytes(4) for index in range(MAX_WRITE_PARTS + 5)]
+
+    async with staged.open_writer(0) as writer:
+        await writer.write_block(*parts)
+
+    assert staged.data_path.read_bytes() == b"".join(parts)
 
 
 async def test_removal_stops_the_writer_and_leaves_no_file(staged):
