@@ -1,8 +1,7 @@
 """Batches the order read that authorises every player request."""
 
 import asyncio
-from concurrent.futures import Future, ThreadPoolExecutor
-from queue import SimpleQueue
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,33 +14,31 @@ class OrderLoader:
     """Runs one query at a time, for all the reads that arrived since the previous one began.
 
     Nothing is cached: a read's query starts after the read, so it sees every earlier commit.
+    All reads must come from one event loop.
     """
 
     def __init__(self, context: AppContext) -> None:
         self._context = context
-        self._pending_reads: SimpleQueue[tuple[UUID, Future[Order | None]]] = SimpleQueue()
+        self._pending_ids: set[UUID] = set()
+        self._pending_batch: asyncio.Task[dict[UUID, Order]] | None = None
+        self._query_lock = asyncio.Lock()
+        # In the default executor, a query would queue behind the uploads' disk writes.
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="order-loader")
 
     async def load_order(self, order_id: UUID) -> Order | None:
         """Return a detached order, which concurrent callers may share and must not change."""
-        future: Future[Order | None] = Future()
-        self._pending_reads.put((order_id, future))
-        self._executor.submit(self._run_batch)
-        return await asyncio.wrap_future(future)
+        self._pending_ids.add(order_id)
+        if self._pending_batch is None:
+            self._pending_batch = asyncio.create_task(self._run_batch())
+        orders = await asyncio.shield(self._pending_batch)
+        return orders.get(order_id)
 
-    def _run_batch(self) -> None:
-        reads = [self._pending_reads.get() for _ in range(self._pending_reads.qsize())]
-        reads = [read for read in reads if read[1].set_running_or_notify_cancel()]
-        if not reads:
-            return
-        try:
-            orders = self._query_orders({order_id for order_id, _ in reads})
-        except Exception as error:
-            for _, future in reads:
-                future.set_exception(error)
-        else:
-            for order_id, future in reads:
-                future.set_result(orders.get(order_id))
+    async def _run_batch(self) -> dict[UUID, Order]:
+        async with self._query_lock:
+            order_ids = self._pending_ids
+            self._pending_ids, self._pending_batch = set(), None
+            loop = asyncio.get_running_loop()
+            return await loop.run_in_executor(self._executor, self._query_orders, order_ids)
 
     def _query_orders(self, order_ids: set[UUID]) -> dict[UUID, Order]:
         with self._context.begin() as session:
