@@ -8,6 +8,11 @@ export function formatClock(durationS: number): string {
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }
 
+/** Rounds down, so that a limit such as 100% is never shown before it is reached. */
+export function formatPercent(percent: number): string {
+  return `${Math.floor(percent)}%`;
+}
+
 /** Formats as "64 MB", with one decimal below 10 MB and never less than 0.1 MB. */
 export function formatMegabytes(byteCount: number): string {
   const megabytes = byteCount / BYTES_PER_MEGABYTE;

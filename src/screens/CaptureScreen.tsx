@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { CameraBlockedView } from '../components/capture/CameraBlockedView';
 import { CameraLoadingView } from '../components/capture/CameraLoadingView';
 import { LiveCapture } from '../components/capture/LiveCapture';
-import { getMissingPassNumber, getRecordedPasses } from '../domain/scanSession';
+import { getMissingPassNumber, hasRecordedPasses } from '../domain/scanSession';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useScanSession } from '../hooks/useOrder';
 import type { ScreenProps } from '../navigation/routes';
@@ -30,7 +30,7 @@ export function CaptureScreen({
 
   // The earlier steps would start a new session, so a saved pass skips them on the way out.
   const closeScreen = (): void =>
-    getRecordedPasses(session).length > 0 ? navigation.popToTop() : navigation.goBack();
+    hasRecordedPasses(session) ? navigation.popToTop() : navigation.goBack();
 
   switch (state.status) {
     case 'ready':

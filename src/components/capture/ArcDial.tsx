@@ -7,7 +7,8 @@ import Svg, { Circle, Rect } from 'react-native-svg';
 import type { PassNumber } from '../../domain/scanSession';
 import { darkColors, overlayColors, radii } from '../../theme';
 import { Icon } from '../ui';
-import { PANEL_FILLS, useIsCompactScreen } from './panelStyles';
+import { PANEL_FILLS } from './panelStyles';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 const TICK_COUNT = 29;
 const TICK = { width: 4, height: 16 };

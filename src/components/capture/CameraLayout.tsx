@@ -14,7 +14,8 @@ import {
   spacing,
 } from '../../theme';
 import { IconButton, Text } from '../ui';
-import { panelStyles, useIsCompactScreen } from './panelStyles';
+import { panelStyles } from './panelStyles';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 export const CAPTURE_STEP_LABEL = 'Step 3 of 4';
 

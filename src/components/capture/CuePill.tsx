@@ -14,7 +14,8 @@ import { StyleSheet, View } from 'react-native';
 import { type Cue, CUE_MESSAGES } from '../../capture/cues';
 import { overlayColors } from '../../theme';
 import { Icon, type IconGlyph, Text } from '../ui';
-import { panelStyles, useIsCompactScreen } from './panelStyles';
+import { panelStyles } from './panelStyles';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 const CUE_ICONS: Record<Cue, IconGlyph> = {
   too_dark: Lightbulb,

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { formatClock } from '../../domain/format';
 import { getPassFaults } from '../../domain/passQuality';
 import {
-  getRecordedPasses,
+  hasRecordedPasses,
   type PassNumber,
   type ScanSession,
 } from '../../domain/scanSession';
@@ -138,7 +138,7 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
       </CameraLayout>
       <LeaveScanDialog
         isRecording={phase !== 'idle'}
-        hasSavedPass={getRecordedPasses(session).length > 0}
+        hasSavedPass={hasRecordedPasses(session)}
       />
       {storageWarning.freeBytes !== null && phase === 'idle' && (
         <LowStorageSheet

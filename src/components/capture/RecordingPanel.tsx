@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { GuidanceStatus } from '../../capture/guidanceStatus';
+import { formatPercent } from '../../domain/format';
 import { MIN_BOARD_COVERAGE_PCT, MIN_PASS_DURATION_S } from '../../domain/passQuality';
 import type { PassNumber } from '../../domain/scanSession';
 import type { OverlayValues } from '../../hooks/useOverlayValues';
 import { overlayColors, radii } from '../../theme';
 import { Text, Touchable } from '../ui';
 import { ArcDial } from './ArcDial';
-import { panelStyles, useIsCompactScreen } from './panelStyles';
+import { panelStyles } from './panelStyles';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 interface RecordingPanelProps {
   passNumber: PassNumber;
@@ -22,7 +24,11 @@ export const WALK_INSTRUCTIONS: Record<PassNumber, string> = {
   2: 'Move slowly to your left',
 };
 
-function getInstruction({ passNumber, status, isStopping }: RecordingPanelProps): string {
+function getPanelHeading({
+  passNumber,
+  status,
+  isStopping,
+}: RecordingPanelProps): string {
   if (isStopping) {
     return 'One moment…';
   }
@@ -58,10 +64,6 @@ function Figure({ value, label, align, isLow }: FigureProps): ReactElement {
   );
 }
 
-function formatPercent(percent: number): string {
-  return `${Math.floor(percent)}%`;
-}
-
 export function RecordingPanel(props: RecordingPanelProps): ReactElement {
   const { passNumber, status, overlay, isStopping, onStop } = props;
   const { elapsedS = 0, boardCoveragePct = 0, arcPct = 0 } = status.readout ?? {};
@@ -83,7 +85,7 @@ export function RecordingPanel(props: RecordingPanelProps): ReactElement {
         role="heading"
         align="center"
       >
-        {getInstruction(props)}
+        {getPanelHeading(props)}
       </Text>
       <View style={styles.row}>
         <Figure

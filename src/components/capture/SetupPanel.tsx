@@ -7,7 +7,8 @@ import type { GuidanceStatus } from '../../capture/guidanceStatus';
 import type { PassNumber } from '../../domain/scanSession';
 import { overlayColors, radii, spacing } from '../../theme';
 import { Button, Icon, Text } from '../ui';
-import { PANEL_FILLS, useIsCompactScreen } from './panelStyles';
+import { PANEL_FILLS } from './panelStyles';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 const CHECK_MARK_SIZE = 18;
 

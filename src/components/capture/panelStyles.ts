@@ -1,18 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { overlayColors, radii, spacing } from '../../theme';
-
-const COMPACT_SCREEN_HEIGHT = 700;
 
 /** Fills drawn on a dark panel. */
 export const PANEL_FILLS = {
   tile: 'rgba(255, 255, 255, 0.1)',
   inactive: 'rgba(255, 255, 255, 0.32)',
 };
-
-/** True on short screens, where a full panel would hide the player's shoulders. */
-export function useIsCompactScreen(): boolean {
-  return useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
-}
 
 export const panelStyles = StyleSheet.create({
   panel: {

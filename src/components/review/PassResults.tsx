@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatPercent } from '../../domain/format';
 import { IconTile, ListCard, ListRow } from '../ui';
 import { formatPassDuration, type PassReview } from './passReview';
 import { PassTile } from './PassTile';
@@ -33,7 +34,7 @@ export function PassResults({ reviews }: { reviews: PassReview[] }): ReactElemen
             key={passNumber}
             leading={<IconTile icon={icon} tone={tone} />}
             title={`Pass ${passNumber} ${text}`}
-            subtitle={`${formatPassDuration(pass)} long · board seen ${Math.floor(pass.boardCoveragePct)}%`}
+            subtitle={`${formatPassDuration(pass)} long · board seen ${formatPercent(pass.boardCoveragePct)}`}
           />
         );
       })}

@@ -10,7 +10,7 @@ import {
 import { IconTile, ListCard, ListRow, ProgressBar } from '../ui';
 import { presentFailure } from './failurePresentation';
 import {
-  formatPercent,
+  formatProgress,
   formatRemainingTime,
   getProgressColor,
   PHASE_PRESENTATIONS,
@@ -30,7 +30,7 @@ function ProgressRow({
   return (
     <ListRow
       title={title}
-      subtitle={`${formatPercent(fraction)} ${remainingTime ? `· ${remainingTime}` : 'done'}`}
+      subtitle={`${formatProgress(fraction)} ${remainingTime ? `· ${remainingTime}` : 'done'}`}
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={onPress}
     >

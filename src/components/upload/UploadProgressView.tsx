@@ -16,7 +16,7 @@ import {
   useAnnouncement,
 } from '../ui';
 import {
-  formatPercent,
+  formatProgress,
   formatRemainingTime,
   getProgressColor,
   PHASE_PRESENTATIONS,
@@ -72,7 +72,7 @@ export function UploadProgressView({
           label={`${title}, ${caption}`}
           color={getProgressColor(tone)}
         >
-          <Text variant="figure">{formatPercent(fraction)}</Text>
+          <Text variant="figure">{formatProgress(fraction)}</Text>
           <Text variant="overlayCaption" color="textSecondary">
             {caption}
           </Text>

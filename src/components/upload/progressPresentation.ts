@@ -6,7 +6,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { formatMegabytes } from '../../domain/format';
+import { formatMegabytes, formatPercent } from '../../domain/format';
 import type { PassNumber } from '../../domain/scanSession';
 import type { ColorName, Tone } from '../../theme';
 import { estimateRemainingS, type UploadProgress } from '../../upload/status';
@@ -71,9 +71,8 @@ export function formatRemainingTime(progress: UploadProgress): string | null {
   return minutes < 60 ? `about ${minutes} min left` : 'over an hour left';
 }
 
-/** Rounds down, so that 100% means that every byte was sent. */
-export function formatPercent(fraction: number): string {
-  return `${Math.floor(fraction * 100)}%`;
+export function formatProgress(fraction: number): string {
+  return formatPercent(fraction * 100);
 }
 
 interface PassPresentation {
@@ -94,7 +93,7 @@ export function presentPass(
   }
   if (pass.stage === 'compressing') {
     const { fraction } = pass;
-    const subtitle = `Compressing · ${formatPercent(fraction)}`;
+    const subtitle = `Compressing · ${formatProgress(fraction)}`;
     return { icon: Film, tone: 'primary', subtitle, fraction };
   }
   const size = formatMegabytes(pass.bytesTotal);
