@@ -2,12 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { listTrackTypes } from '../dev/headless/videos';
 import { allowCamera, getStartButton, recordPass, recordScan } from './support/capture';
-import { ROOT_DIRECTORY } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { readPhoneFile } from './support/phoneStorage';
 import { walkToCamera } from './support/prepare';
-
-const SAMPLE_CLIP_PATH = `${ROOT_DIRECTORY}/dev/samples/arc.mp4`;
+import { SAMPLE_PATHS } from './support/upload';
 
 function probeDurationS(path) {
   const options = ['-v', 'error', '-show_entries', 'format=duration', '-of', 'csv=p=0'];
@@ -79,7 +77,7 @@ test('acceptance check 7: a camera source with sound is saved without it', async
 }) => {
   const sourcePath = test.info().outputPath('with-audio.mp4');
   execFileSync('ffmpeg', [
-    ...['-v', 'error', '-i', SAMPLE_CLIP_PATH, '-f', 'lavfi', '-i', 'sine=duration=30'],
+    ...['-v', 'error', '-i', SAMPLE_PATHS[1], '-f', 'lavfi', '-i', 'sine=duration=30'],
     ...['-c:v', 'copy', '-c:a', 'aac', sourcePath],
   ]);
   expect(await listTrackTypes(sourcePath)).toEqual(['video', 'audio']);

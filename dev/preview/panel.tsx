@@ -1,6 +1,6 @@
 import '@fontsource-variable/inter';
 import { clear } from 'idb-keyval';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import cannedOrders from '../orders.json';
 import { CAMERA_SWITCHES } from '../standIns/camera/switches';
@@ -9,6 +9,7 @@ import { PLACEMENT_SWITCHES } from '../standIns/placement/switches';
 import { SHEET_SWITCHES } from '../standIns/sheet/switches';
 import { UPLOAD_SWITCHES } from '../standIns/upload/switches';
 import { defineSwitch, type SwitchDefinition } from '../switches';
+import { useSwitch } from '../useSwitch';
 import { createBrowserSwitches } from './browserSwitches';
 import { textScaleSwitch } from './textScale';
 
@@ -30,19 +31,12 @@ const SWITCH_DEFINITIONS: SwitchDefinition[] = [
 
 const switches = createBrowserSwitches();
 
-function useSwitch(definition: SwitchDefinition): string {
-  return useSyncExternalStore(
-    (listener) => switches.subscribe(listener),
-    () => switches.get(definition)
-  );
-}
-
 function SwitchSelect({ definition }: { definition: SwitchDefinition }): ReactElement {
   return (
     <label>
       {definition.label}
       <select
-        value={useSwitch(definition)}
+        value={useSwitch(switches, definition)}
         onChange={(event) => switches.set(definition, event.target.value)}
       >
         {definition.options.map((option) => (
@@ -73,7 +67,7 @@ async function reinstallApp(): Promise<void> {
 }
 
 function Panel(): ReactElement {
-  const [width, height] = useSwitch(phoneSizeSwitch).split('×');
+  const [width, height] = useSwitch(switches, phoneSizeSwitch).split('×');
   return (
     <>
       <iframe

@@ -1,18 +1,9 @@
-import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { permissionSwitch } from '../standIns/camera/switches';
 import { createTestCamera } from './createTestCamera';
 import { createTestPhone } from './createTestPhone';
 import { pressButton } from './interactions';
-import { advanceTime, launchApp, storeScan, storeUnlockedOrder } from './renderApp';
-
-export async function setAppState(state) {
-  AppState.currentState = state;
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
-  );
-  await advanceTime();
-}
+import { launchApp, storeScan, storeUnlockedOrder } from './renderApp';
 
 /** A test phone whose camera permission is granted and whose camera the test drives. */
 export function createCapturePhone() {

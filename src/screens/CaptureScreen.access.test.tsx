@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { permissionSwitch, promptSwitch } from '../../dev/standIns/camera/switches';
 import { freeSpaceSwitch } from '../../dev/standIns/coreSwitches';
-import {
-  createCapturePhone,
-  openCapture,
-  recordPass,
-  setAppState,
-} from '../../dev/testing/capture';
-import { getButton, pressButton } from '../../dev/testing/interactions';
+import { createCapturePhone, openCapture, recordPass } from '../../dev/testing/capture';
+import { getButton, pressButton, setAppState } from '../../dev/testing/interactions';
 
 function createPhoneWithPermission(permission) {
   const phone = createCapturePhone();

@@ -5,10 +5,9 @@ import {
   openCapture,
   readStoredPasses,
   recordPass,
-  setAppState,
   startPass,
 } from '../../dev/testing/capture';
-import { getButton, pressButton } from '../../dev/testing/interactions';
+import { getButton, pressButton, setAppState } from '../../dev/testing/interactions';
 import { advanceTime, relaunchApp } from '../../dev/testing/renderApp';
 
 async function emitEvent(emit) {

@@ -4,7 +4,6 @@ import {
   useEffect,
   useImperativeHandle,
   useState,
-  useSyncExternalStore,
 } from 'react';
 import { createPortal } from 'react-dom';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../../../src/detection';
@@ -12,7 +11,7 @@ import type { CameraView, CameraViewProps } from '../../../src/services/camera';
 import { loadBrowserAnalyzer } from '../../detection/browserAnalyzer';
 import arcBackUrl from '../../samples/arc-back.mp4';
 import arcUrl from '../../samples/arc.mp4';
-import type { SwitchDefinition, Switches } from '../../switches';
+import { useSwitch } from '../../useSwitch';
 import type { StandInContext } from '../context';
 import { type Clip, ClipCamera } from './ClipCamera';
 import { BACKDROP_COLOR, type Scene, SCENES } from './scenes';
@@ -32,16 +31,6 @@ const PICKER_STYLE: CSSProperties = {
 
 async function fetchSampleClip(url: string, rotationDegPerS: number): Promise<Clip> {
   return { file: await (await fetch(url)).blob(), rotationDegPerS };
-}
-
-function useSwitch<Option extends string>(
-  switches: Switches,
-  definition: SwitchDefinition<Option>
-): Option {
-  return useSyncExternalStore(
-    (listener) => switches.subscribe(listener),
-    () => switches.get(definition)
-  );
 }
 
 function getViewStyle({ brightness }: Scene): CSSProperties {
