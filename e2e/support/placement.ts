@@ -58,7 +58,7 @@ export async function openPlacement(phone) {
 }
 
 /** Presses at `start` and moves by the offset, leaving the pointer down. */
-export async function startDrag({ page }, start, changeX, changeY) {
+async function startDrag({ page }, start, changeX, changeY) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(start.x + changeX, start.y + changeY, { steps: DRAG_STEP_COUNT });
