@@ -21,7 +21,6 @@ const DEVICE_LIBRARIES = [
 const UI_LAYERS = ['./src/screens', './src/components', './src/hooks'];
 const LOGIC_LAYERS = ['./src/store', './src/upload', './src/detection', './src/capture'];
 const API_LAYER = './src/api';
-const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
 module.exports = {
   root: true,
@@ -40,7 +39,6 @@ module.exports = {
   overrides: [
     {
       files: ['src/**'],
-      excludedFiles: TEST_FILES,
       rules: {
         'no-console': 'error',
         '@typescript-eslint/explicit-module-boundary-types': 'error',

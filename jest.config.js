@@ -16,7 +16,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
