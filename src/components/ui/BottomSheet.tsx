@@ -71,6 +71,6 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.screenMargin },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
+  content: { gap: spacing.md, padding: spacing.screenMargin, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: 12, paddingHorizontal: spacing.screenMargin },
 }));
