@@ -46,11 +46,39 @@ test('capture cues', async ({ phone, capture }) => {
     ['no player', 'Show both shoulders'],
     ['too far', 'Move a little closer'],
     ['too dark', 'Turn on more light'],
+    ['covered', 'Keep the board uncovered'],
+    ['side-on', 'The board is too side-on'],
+    ['blurred', 'Hold the phone steady'],
   ]) {
     await phone.setSwitch('cameraScene', scene);
     await expect(phone.getText(cue)).toBeVisible();
     await capture(`capture-${scene.replace(' ', '-')}`);
   }
+});
+
+test('capture recording cues', async ({ phone, page, capture }) => {
+  await page.clock.install();
+  await allowCamera(phone);
+  await phone.setSwitch('rotation', 'too fast');
+  await startPass(phone, 1);
+  await expect(phone.getText('Stay here until 0:20')).toBeVisible();
+  await phone.setSwitch('rotation', 'normal');
+  await expect(phone.getText('Keep filming a little longer')).toBeVisible();
+  await capture('capture-keep-filming');
+  await waitForElapsedTime(phone, 21);
+  await stopPass(phone);
+
+  await phone.setSwitch('rotation', 'wrong way');
+  await phone.setSwitch('cameraSpeed', '4');
+  await startPass(phone, 2);
+  await waitForElapsedTime(phone, 30);
+  await expect(phone.getText('Move the other way')).toBeVisible();
+  await capture('capture-wrong-way');
+
+  // The clip has ended, so the camera's time follows the page's clock.
+  await page.clock.fastForward('03:10');
+  await expect(phone.getText('Nearly out of time')).toBeVisible();
+  await capture('capture-time-limit');
 });
 
 test('capture lost passes', async ({ phone, capture }) => {

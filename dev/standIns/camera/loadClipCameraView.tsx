@@ -14,7 +14,7 @@ import arcUrl from '../../samples/arc.mp4';
 import { useSwitch } from '../../useSwitch';
 import type { StandInContext } from '../context';
 import { type Clip, ClipCamera } from './ClipCamera';
-import { BACKDROP_COLOR, type Scene, SCENES } from './scenes';
+import { BACKDROP_COLOR, OCCLUDER, type Scene, SCENES } from './scenes';
 import { faultSwitch, sceneSwitch, sourceSwitch } from './switches';
 
 const SAMPLE_ROTATION_DEG_PER_S = 3;
@@ -27,6 +27,22 @@ const PICKER_STYLE: CSSProperties = {
   padding: 8,
   borderRadius: 8,
   background: 'Canvas',
+};
+
+/** A box with the frame's aspect ratio that covers the view. */
+const FRAME_STYLE: CSSProperties = {
+  position: 'absolute',
+  top: '50%',
+  left: '50%',
+  width: `max(100cqw, 100cqh * ${FRAME_WIDTH / FRAME_HEIGHT})`,
+  aspectRatio: FRAME_WIDTH / FRAME_HEIGHT,
+  translate: '-50% -50%',
+};
+
+const OCCLUDER_STYLE: CSSProperties = {
+  ...FRAME_STYLE,
+  background: OCCLUDER.color,
+  clipPath: `ellipse(${OCCLUDER.radiusX * 100}% ${OCCLUDER.radiusY * 100}% at ${OCCLUDER.x * 100}% ${OCCLUDER.y * 100}%)`,
 };
 
 async function fetchSampleClip(url: string, rotationDegPerS: number): Promise<Clip> {
@@ -43,18 +59,14 @@ function getViewStyle({ brightness }: Scene): CSSProperties {
   };
 }
 
-/** A box with the frame's aspect ratio that covers the view; the video is fitted inside it. */
-function getVideoStyle({ offsetX, scale }: Scene): CSSProperties {
+function getVideoStyle({ offsetX, scale, widthScale, blur }: Scene): CSSProperties {
   return {
-    position: 'absolute',
-    top: '50%',
-    left: '50%',
-    width: `max(100cqw, 100cqh * ${FRAME_WIDTH / FRAME_HEIGHT})`,
-    aspectRatio: FRAME_WIDTH / FRAME_HEIGHT,
-    transform: `translate(${offsetX * 100 - 50}%, -50%) scale(${scale})`,
+    ...FRAME_STYLE,
+    transform: `translateX(${offsetX * 100}%) scale(${scale * widthScale}, ${scale})`,
+    filter: blur === 0 ? undefined : `blur(${blur * 100}cqw)`,
     // Blends the edges of a displaced picture into the backdrop.
     maskImage:
-      offsetX === 0 && scale === 1
+      offsetX === 0 && scale === 1 && widthScale === 1
         ? undefined
         : 'radial-gradient(closest-side, black 80%, transparent)',
   };
@@ -120,6 +132,7 @@ export async function loadClipCameraView(standIn: StandInContext): Promise<Camer
     return (
       <div aria-hidden style={getViewStyle(scene)}>
         <video ref={setVideo} muted playsInline style={getVideoStyle(scene)} />
+        {scene.isOccluded && <div style={OCCLUDER_STYLE} />}
         {hasPicker &&
           createPortal(
             <input

@@ -31,6 +31,9 @@ export const sceneSwitch = defineSwitch('cameraScene', 'Camera scene', [
   'no player',
   'too far',
   'too dark',
+  'covered',
+  'side-on',
+  'blurred',
 ]);
 export const rotationSwitch = defineSwitch('rotation', 'Rotation sensor', [
   'normal',
