@@ -9,12 +9,12 @@ from spalla.sheet.page import AREA_WIDTH_MM, BODY, INK, SMALL, STRONG, Box, Page
 
 Value = TypeVar("Value")
 
-CENTRE_MM = AREA_WIDTH_MM / 2
+CENTER_MM = AREA_WIDTH_MM / 2
 # With its white border, the board fits the cover of a 6 x 9 inch book.
 BORDER_X_MM = 6
 BORDER_Y_MM = 10
 CUT_WIDTH_MM = board.WIDTH_MM + 2 * BORDER_X_MM
-CUT_BOX = Box(CENTRE_MM - CUT_WIDTH_MM / 2, 14, CUT_WIDTH_MM, board.HEIGHT_MM + 2 * BORDER_Y_MM)
+CUT_BOX = Box(CENTER_MM - CUT_WIDTH_MM / 2, 14, CUT_WIDTH_MM, board.HEIGHT_MM + 2 * BORDER_Y_MM)
 CUT_MARK_LENGTH_MM = 4
 CUT_MARK_GAP_MM = 1.5
 LINE_WIDTH_MM = 0.2
@@ -65,8 +65,8 @@ def _draw_cut_guides(page: Page) -> None:
             vertical = Box(x - half_line, y + offset_y, LINE_WIDTH_MM, CUT_MARK_LENGTH_MM)
             page.fill_boxes([horizontal, vertical], INK)
             page.draw_text("Tape", x, y + baseline, SMALL, anchor)
-    page.draw_text("This way up", CENTRE_MM, CUT_BOX.top + 4.5, SMALL, anchor=0.5)
-    page.draw_text("Cut along the dashed line", CENTRE_MM, CUT_BOX.top - 2, BODY, anchor=0.5)
+    page.draw_text("This way up", CENTER_MM, CUT_BOX.top + 4.5, SMALL, anchor=0.5)
+    page.draw_text("Cut along the dashed line", CENTER_MM, CUT_BOX.top - 2, BODY, anchor=0.5)
 
 
 def _draw_ruler(page: Page) -> None:

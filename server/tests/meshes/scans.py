@@ -70,14 +70,14 @@ def keep_filmed_faces(mesh):
     return keep_faces(mesh, (mesh.face_normals @ views.T).max(axis=1) > 0.25)
 
 
-def build_book(centre, yaw_deg=0):
+def build_book(center, yaw_deg=0):
     return rotate_mesh(trimesh.creation.box([155, 230, 25]), yaw_deg, Y_AXIS).apply_translation(
-        centre
+        center
     )
 
 
-def build_ellipsoid(radii, centre):
-    return trimesh.creation.icosphere(3).apply_scale(radii).apply_translation(centre)
+def build_ellipsoid(radii, center):
+    return trimesh.creation.icosphere(3).apply_scale(radii).apply_translation(center)
 
 
 def build_cylinder(radius, start, end):
@@ -117,9 +117,9 @@ def build_seated_player():
 def add_noise_and_holes(mesh):
     generator = np.random.default_rng(0)
     _, y, _ = mesh.vertices.T
-    hole_centres = generator.choice(mesh.vertices[np.abs(y + 20) > 60], 60)
+    hole_centers = generator.choice(mesh.vertices[np.abs(y + 20) > 60], 60)
     mesh.vertices = mesh.vertices + generator.normal(0, 0.4, mesh.vertices.shape)
-    return keep_faces(mesh, KDTree(hole_centres).query(mesh.triangles_center)[0] > 14)
+    return keep_faces(mesh, KDTree(hole_centers).query(mesh.triangles_center)[0] > 14)
 
 
 def get_left_shoulder_mask():

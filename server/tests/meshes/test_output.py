@@ -54,7 +54,7 @@ def test_output_has_no_textures_names_or_metadata_of_the_source(tmp_path):
     assert b"private" not in glb
 
 
-def test_origin_is_the_centre_of_the_base_of_the_neck(prepared):
+def test_origin_is_the_center_of_the_base_of_the_neck(prepared):
     origin_in_source = np.array(prepared.summary.mesh_to_source)[:3, 3]
 
     assert origin_in_source == pytest.approx([0, 50, -12], abs=6)

@@ -107,9 +107,9 @@ def build_cap(rim: FloatArray) -> tuple[FloatArray, IndexArray]:
     # Hair or a collar can give several loops; the fan covers the outermost.
     edges = ConvexHull(rim[:, [X, Z]], qhull_options="QJ").equations
     rim = rim[(rim[:, [X, Z]] @ edges[:, :2].T + edges[:, 2]).max(axis=1) > -MAX_RIM_DENT_MM]
-    centre = rim.mean(axis=0)
-    offsets = rim - centre
+    center = rim.mean(axis=0)
+    offsets = rim - center
     ordered_rim = rim[np.argsort(np.arctan2(offsets[:, X], offsets[:, Z]))]
     indices = np.arange(len(rim))
     faces = np.column_stack([np.full(len(rim), len(rim)), indices, np.roll(indices, -1)])
-    return np.vstack([ordered_rim, centre]), faces
+    return np.vstack([ordered_rim, center]), faces

@@ -36,7 +36,7 @@ def find_player(points: FloatArray) -> Shoulders:
     peaks = find_peaks(points[np.abs(points - median).max(axis=1) < MAX_SCENE_SIZE_MM])
     matches_by_peak = [find_shoulders(peak.points) for peak in peaks]
     people = list(filter(None, map(_choose_match, matches_by_peak)))
-    heads = [centre for centre in map(_locate_head, peaks) if centre is not None]
+    heads = [center for center in map(_locate_head, peaks) if center is not None]
     if _has_several_people(people, heads):
         raise MeshRefusedError(
             RefusalCause.SEVERAL_PEOPLE,
@@ -74,20 +74,20 @@ def _has_plausible_width(shoulders: Shoulders) -> bool:
 
 
 def _locate_head(peak: Peak) -> FloatArray | None:
-    """Return the centre of the peak's top if that is a head-sized dome with more below it."""
+    """Return the center of the peak's top if that is a head-sized dome with more below it."""
     if peak.prominence_mm < CROWN_HEIGHT_MM:
         return None
     crown = peak.points[peak.points[:, Y] > peak.points[:, Y].max() - CROWN_HEIGHT_MM]
     if len(crown) < 100:
         return None
-    centre, radius, _ = trimesh.nsphere.fit_nsphere(crown)
-    radial_error = np.std(np.linalg.norm(crown - centre, axis=1))
+    center, radius, _ = trimesh.nsphere.fit_nsphere(crown)
+    radial_error = np.std(np.linalg.norm(crown - center, axis=1))
     is_head = (
         MIN_HEAD_RADIUS_MM <= radius <= MAX_HEAD_RADIUS_MM
         and radial_error < 0.12 * radius
         and np.ptp(peak.points[:, Y]) > 2.3 * radius
     )
-    return np.asarray(centre) if is_head else None
+    return np.asarray(center) if is_head else None
 
 
 def _has_several_people(people: list[Shoulders], heads: list[FloatArray]) -> bool:

@@ -109,8 +109,8 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
     if len(neck) == 0:
         return None
     neck_width = float(np.ptp(neck[:, X]))
-    centre_x = get_midrange(neck[:, X])
-    width = 2 * (left.tip_reach - centre_x)
+    center_x = get_midrange(neck[:, X])
+    width = 2 * (left.tip_reach - center_x)
     head_height = points[:, Y].max() - base_height
     if not (
         NECK_WIDTH_RATIOS[0] * width < neck_width < NECK_WIDTH_RATIOS[1] * width
@@ -124,27 +124,27 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
         # A slanted crop ends in a sliver of the neck's back, above its base.
         neck_width = TYPICAL_NECK_WIDTH_RATIO * width
         beside_neck = points[
-            (points[:, X] > centre_x + neck_width / 2) & (points[:, Y] < base_height)
+            (points[:, X] > center_x + neck_width / 2) & (points[:, Y] < base_height)
         ]
         base_height = beside_neck[:, Y].max(initial=left.tip_height)
-        left = replace(left, base_height=base_height, base_reach=centre_x + neck_width / 2)
+        left = replace(left, base_height=base_height, base_reach=center_x + neck_width / 2)
 
     body = points[(points[:, Y] > left.tip_height) & (points[:, Y] < base_height + 0.02 * width)]
-    inner_shoulder = _select_strip(body, centre_x + neck_width / 2 + 0.08 * width, 0.04 * width)
+    inner_shoulder = _select_strip(body, center_x + neck_width / 2 + 0.08 * width, 0.04 * width)
     if len(inner_shoulder) == 0:
         return None
     ridge = inner_shoulder[inner_shoulder[:, Y] >= np.quantile(inner_shoulder[:, Y], 0.97)]
     ridge_z = float(np.median(ridge[:, Z]))
-    midline = _select_strip(body, centre_x, neck_width / 2) - [0, 0, ridge_z]
+    midline = _select_strip(body, center_x, neck_width / 2) - [0, 0, ridge_z]
     front_mm, back_mm = _measure_neck_front(midline), _measure_neck_front(midline * [1, 1, -1])
     # A lowered chin can be level with the neck's base, so the neck's depth is limited.
-    centre_z = ridge_z - back_mm + min((front_mm + back_mm) / 2, 0.6 * neck_width)
+    center_z = ridge_z - back_mm + min((front_mm + back_mm) / 2, 0.6 * neck_width)
     shoulders = Shoulders(
-        neck_base=np.array([centre_x, base_height, centre_z]),
+        neck_base=np.array([center_x, base_height, center_z]),
         neck_width_mm=neck_width,
         width_mm=width,
         head_height_mm=points[:, Y].max() - base_height,
-        ridge_offset_mm=ridge_z - centre_z,
+        ridge_offset_mm=ridge_z - center_z,
     )
     return shoulders if _has_torso_shape(body, left, shoulders) else None
 
@@ -165,14 +165,14 @@ def _has_torso_shape(body: FloatArray, left: _Flare, shoulders: Shoulders) -> bo
         return False
     bulge = middle[:, Y].max() - (left.base_height + left.tip_height) / 2
     depth_ratio = np.ptp(middle[:, Z]) / width
-    centre = _select_strip(body, shoulders.neck_base[X], width / 2)
+    center = _select_strip(body, shoulders.neck_base[X], width / 2)
     return bool(
         left.base_height - left.tip_height > MIN_SHOULDER_DROP_RATIO * width
         and abs(bulge) < limits.max_bulge_ratio * width
         and MIN_SHOULDER_DEPTH_RATIO < depth_ratio < limits.max_shoulder_depth_ratio
-        and np.ptp(centre[:, Z]) < limits.max_body_depth_ratio * width
+        and np.ptp(center[:, Z]) < limits.max_body_depth_ratio * width
     )
 
 
-def _select_strip(points: FloatArray, centre_x: float, width_mm: float) -> FloatArray:
-    return points[np.abs(points[:, X] - centre_x) < width_mm / 2]
+def _select_strip(points: FloatArray, center_x: float, width_mm: float) -> FloatArray:
+    return points[np.abs(points[:, X] - center_x) < width_mm / 2]

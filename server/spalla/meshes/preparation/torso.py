@@ -76,7 +76,7 @@ def _measure_clear_reach(
 
 
 def _has_step_on_chest(points: FloatArray, width_mm: float) -> bool:
-    """Detect what symmetry cannot: something centred on the chest, such as a child's head."""
+    """Detect what symmetry cannot: something centered on the chest, such as a child's head."""
     column = points[np.abs(points[:, X]) < 0.15 * width_mm]
     if len(column) == 0:
         return False
