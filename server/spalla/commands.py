@@ -1,6 +1,6 @@
 """Assembles the staff CLI from the commands of all features."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from functools import cache
 from importlib import import_module
 from typing import Any
@@ -10,33 +10,33 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from typer.core import TyperGroup
 
+from spalla.command_index import COMMAND_FEATURES, FEATURE_COMMANDS
 from spalla.context import AppContext
 from spalla.errors import DomainError, describe_validation_errors
 from spalla.media.store import MediaStoreError
 
-FEATURE_NAMES = ("orders", "unlock", "uploads", "meshes", "placement", "retention", "staff")
+
+@cache
+def load_feature_commands(feature_name: str) -> Mapping[str, Any]:
+    cli = typer.Typer(rich_markup_mode=None)
+    cli.add_typer(import_module(f"spalla.{feature_name}.commands").commands)
+    return typer.main.get_group(cli).commands
 
 
 class LazyGroup(TyperGroup):
-    """Imports the features' `commands` modules in order, until one has the requested command."""
+    """Imports only the feature that has the requested command."""
 
     def get_command(self, ctx: Any, cmd_name: str) -> Any:
-        for feature_name in FEATURE_NAMES:
-            self._load_feature(feature_name)
-            if cmd_name in self.commands:
-                break
+        feature_names = (
+            [COMMAND_FEATURES[cmd_name]] if cmd_name in COMMAND_FEATURES else FEATURE_COMMANDS
+        )
+        # An unknown name loads every feature, so that the error can suggest a similar one.
+        for feature_name in feature_names:
+            self.commands.update(load_feature_commands(feature_name))
         return super().get_command(ctx, cmd_name)
 
     def list_commands(self, ctx: Any) -> list[str]:
-        for feature_name in FEATURE_NAMES:
-            self._load_feature(feature_name)
-        return super().list_commands(ctx)
-
-    def _load_feature(self, feature_name: str) -> None:
-        cli = typer.Typer(rich_markup_mode=self.rich_markup_mode)
-        cli.add_typer(import_module(f"spalla.{feature_name}.commands").commands)
-        for command in typer.main.get_group(cli).commands.values():
-            self.add_command(command)
+        return list(COMMAND_FEATURES)
 
 
 class ErrorReportingGroup(LazyGroup):

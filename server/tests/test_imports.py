@@ -5,10 +5,11 @@ import sys
 
 import pytest
 
-from spalla.commands import FEATURE_NAMES
+from spalla.command_index import FEATURE_COMMANDS
 from tests.processes import SERVER_DIRECTORY
 
-CLI_MODULES = ", ".join(["spalla.admin", *(f"spalla.{name}.commands" for name in FEATURE_NAMES)])
+COMMAND_MODULES = [f"spalla.{name}.commands" for name in FEATURE_COMMANDS]
+CLI_MODULES = ", ".join(["spalla.commands", "spalla.production.context", *COMMAND_MODULES])
 MEDIA_LIBRARIES = {"av", "cv2", "numpy", "scipy", "trimesh"}
 SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2", "jwt", "reportlab"}
 
@@ -16,11 +17,12 @@ SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2", "jwt
 @pytest.mark.parametrize(
     ("modules", "forbidden"),
     [
-        (CLI_MODULES, {*MEDIA_LIBRARIES, *SERVER_LIBRARIES, "dev"}),
+        (CLI_MODULES, {*MEDIA_LIBRARIES, *SERVER_LIBRARIES, "dev", "email_validator"}),
+        ("spalla.admin", {"psycopg", "pydantic", "sqlalchemy", "typer"}),
         ("spalla.production.api", {*MEDIA_LIBRARIES, "dev"}),
         ("spalla.placement.geometry", MEDIA_LIBRARIES - {"numpy"}),
     ],
-    ids=["cli", "api", "show-placement"],
+    ids=["cli", "before-mail-process", "api", "show-placement"],
 )
 def test_start_up_does_not_import(modules, forbidden):
     script = f"import sys, {modules}; print(*sys.modules)"

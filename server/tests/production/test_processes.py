@@ -24,6 +24,12 @@ from tests.uploads.phone import Phone
 
 PYTHON = os.environ.get("RUNTIME_PYTHON", sys.executable)
 WRONG_ATTEMPT = {"code": WRONG_CODE, "deviceId": "phone"}
+CREATE_ORDER_ARGUMENTS = (
+    "create-order",
+    "--instrument=viola",
+    "--size=16",
+    "--email=a@example.com",
+)
 MANNEQUIN_PATH = REPOSITORY_DIRECTORY / "dev" / "samples" / "mannequin_mm.glb"
 
 
@@ -114,6 +120,23 @@ def test_order_is_emailed_and_unlocked_with_json_logs_free_of_secrets(
     assert format_code(code) in inbox.messages[0].get_body(["plain"]).get_content()
     assert [json.loads(line)["status"] for line in log.splitlines()] == [201, 200, 200]
     assert [secret for secret in (api_key, code, token, "player") if secret in log] == []
+
+
+def test_cli_emails_the_code(environment, inbox):
+    result = run_module(environment, "spalla.admin", *CREATE_ORDER_ARGUMENTS)
+
+    code = json.loads(result.stdout)["code"]
+    assert format_code(code) in inbox.messages[0].get_body(["plain"]).get_content()
+    assert result.stderr == b""
+
+
+def test_cli_reports_a_refused_email(environment, inbox):
+    inbox.reply = "550 Mailbox unavailable"
+
+    result = run_module(environment, "spalla.admin", *CREATE_ORDER_ARGUMENTS)
+
+    assert json.loads(result.stdout)["emailStatus"] == "failed"
+    assert b"the email was not sent" in result.stderr
 
 
 @pytest.mark.parametrize(

@@ -1,0 +1,43 @@
+"""Sends the staff CLI's email from a child process.
+
+fastapi-mail takes half as long to import as the rest of the CLI. The child imports it while the
+parent imports the database libraries and runs the command.
+"""
+
+import multiprocessing
+import signal
+from dataclasses import dataclass
+from importlib import import_module
+from typing import TYPE_CHECKING
+
+from spalla.mail.mailer import Email, Mailer, MailError
+
+if TYPE_CHECKING:
+    from multiprocessing.pool import Pool
+
+# Longer than the SMTP timeouts together, so it expires only if the child has died.
+REPLY_TIMEOUT_S = 120
+
+
+def _import_mail_library() -> None:
+    import_module("fastapi_mail")
+
+
+def start_mail_process() -> "Pool":
+    """Call this before opening a connection, which a forked child would share."""
+    # The parent handles Ctrl-C. Unlike a ProcessPoolExecutor's, a Pool's child exits with it.
+    pool = multiprocessing.Pool(1, signal.signal, (signal.SIGINT, signal.SIG_IGN))
+    pool.apply_async(_import_mail_library)
+    return pool
+
+
+@dataclass(frozen=True)
+class ChildProcessMailer:
+    pool: "Pool"
+    mailer: Mailer
+
+    def send_email(self, email: Email) -> None:
+        try:
+            self.pool.apply_async(self.mailer.send_email, (email,)).get(REPLY_TIMEOUT_S)
+        except multiprocessing.TimeoutError as error:
+            raise MailError(f"The mail process did not reply in {REPLY_TIMEOUT_S} s.") from error
