@@ -1,11 +1,14 @@
 """The production API server: `python -m spalla.production.api`."""
 
 import os
-from typing import Annotated
+import socket
+import sys
+from typing import Annotated, Any
 
 import typer
-import uvicorn
+from gunicorn.app.base import BaseApplication
 from starlette.types import ASGIApp
+from uvicorn_worker import UvicornWorker
 
 from spalla.app import create_app
 from spalla.body_limit import JSON_LIMIT_BYTES
@@ -14,6 +17,7 @@ from spalla.production.logs import LOG_CONFIG, RequestLogMiddleware
 from spalla.startup import skip_garbage_collection
 
 SHUTDOWN_TIMEOUT_S = 30
+KEEP_ALIVE_TIMEOUT_S = 5
 # Each process has its own connection pool, and PostgreSQL allows 100 connections by default.
 DEFAULT_PROCESS_COUNT = min(os.cpu_count() or 1, 4)
 
@@ -22,6 +26,38 @@ def create_production_app() -> ASGIApp:
     # A full collection that scans the imported modules would stall every request in progress.
     with skip_garbage_collection():
         return RequestLogMiddleware(create_app(create_production_context()))
+
+
+class ApiWorker(UvicornWorker):
+    CONFIG_KWARGS = {  # noqa: RUF012
+        "access_log": False,
+        "server_header": False,
+        "ws_max_size": JSON_LIMIT_BYTES,
+        "timeout_graceful_shutdown": SHUTDOWN_TIMEOUT_S,
+    }
+
+
+class ApiServer(BaseApplication):
+    """Gunicorn, configured by `options` instead of its command line."""
+
+    def __init__(self, **options: object) -> None:
+        self._options = options
+        super().__init__()
+
+    def load_config(self) -> None:
+        for name, value in self._options.items():
+            self.cfg.set(name, value)
+
+    def load(self) -> Any:
+        return create_production_app()
+
+
+def require_free_port(host: str, port: int, family: socket.AddressFamily) -> None:
+    """With `reuse_port`, a second server would silently take a share of the first's requests."""
+    try:
+        socket.create_server((host, port), family=family).close()
+    except OSError as error:
+        sys.exit(f"Cannot listen on --host and --port: {error.strerror}")
 
 
 def serve_api(
@@ -34,19 +70,22 @@ def serve_api(
     ] = DEFAULT_PROCESS_COUNT,
 ) -> None:
     settings = load_production_settings()
-    uvicorn.run(
-        "spalla.production.api:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
+    is_ipv6 = ":" in host
+    require_free_port(host, port, socket.AF_INET6 if is_ipv6 else socket.AF_INET)
+    ApiServer(
+        bind=f"[{host}]:{port}" if is_ipv6 else f"{host}:{port}",
         workers=workers,
-        forwarded_allow_ips=settings.trusted_proxies,
-        log_config=LOG_CONFIG,
-        access_log=False,
-        server_header=False,
-        ws_max_size=JSON_LIMIT_BYTES,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
-    )
+        worker_class=ApiWorker,
+        # The kernel spreads connections over one socket per process. With a shared socket, as in
+        # uvicorn's own supervisor, one process often accepts all of a proxy's connections.
+        reuse_port=True,
+        forwarded_allow_ips=",".join(settings.trusted_proxies),
+        logconfig_dict=LOG_CONFIG,
+        keepalive=KEEP_ALIVE_TIMEOUT_S,
+        # Gunicorn kills a process after this time, so uvicorn's timeout must expire first.
+        graceful_timeout=SHUTDOWN_TIMEOUT_S + 5,
+        control_socket_disable=True,
+    ).run()
 
 
 if __name__ == "__main__":

@@ -28,7 +28,12 @@ LOG_CONFIG: dict[str, Any] = {
     },
     # At INFO, libraries log client addresses and connection URLs.
     "root": {"level": "WARNING", "handlers": ["stdout"]},
-    "loggers": {"spalla": {"level": "INFO"}, "celery.app.trace": {"level": "INFO"}},
+    "loggers": {
+        "spalla": {"level": "INFO"},
+        "celery.app.trace": {"level": "INFO"},
+        # uvicorn logs through this logger's own handlers too.
+        "gunicorn.error": {"level": "WARNING", "handlers": ["stdout"], "propagate": False},
+    },
 }
 
 

@@ -9,6 +9,7 @@ import shutil
 import subprocess
 import sys
 from contextlib import contextmanager
+from pathlib import Path
 
 import httpx
 import pytest
@@ -30,6 +31,7 @@ CREATE_ORDER_ARGUMENTS = (
     "--size=16",
     "--email=a@example.com",
 )
+TCP_TABLE_PATH, TCP_STATE_LISTEN = Path("/proc/net/tcp"), "0A"
 MANNEQUIN_PATH = REPOSITORY_DIRECTORY / "dev" / "samples" / "mannequin_mm.glb"
 
 
@@ -61,9 +63,9 @@ def log_path(tmp_path):
 @pytest.fixture
 def run_api(log_path):
     @contextmanager
-    def run(environment):
+    def run(environment, *options):
         port = find_free_port()
-        arguments = [PYTHON, "-m", "spalla.production.api", f"--port={port}"]
+        arguments = [PYTHON, "-m", "spalla.production.api", f"--port={port}", *options]
         with (
             log_path.open("w") as log,
             run_process(arguments, environment, stdout=log, stderr=log),
@@ -120,6 +122,25 @@ def test_order_is_emailed_and_unlocked_with_json_logs_free_of_secrets(
     assert format_code(code) in inbox.messages[0].get_body(["plain"]).get_content()
     assert [json.loads(line)["status"] for line in log.splitlines()] == [201, 200, 200]
     assert [secret for secret in (api_key, code, token, "player") if secret in log] == []
+
+
+def test_second_api_server_refuses_the_port_of_the_first(environment, run_api):
+    with run_api(environment) as api:
+        result = run_module(environment, "spalla.production.api", f"--port={api.base_url.port}")
+
+    assert result.returncode == 1
+    assert b"Address already in use" in result.stderr
+
+
+def count_listening_sockets(port):
+    rows = [line.split() for line in TCP_TABLE_PATH.read_text().splitlines()]
+    return sum(row[1].endswith(f":{port:04X}") and row[3] == TCP_STATE_LISTEN for row in rows)
+
+
+@pytest.mark.skipif(not TCP_TABLE_PATH.exists(), reason="Only Linux balances between sockets")
+def test_each_api_process_has_its_own_socket(environment, run_api):
+    with run_api(environment, "--workers=3") as api:
+        assert wait_until(lambda: count_listening_sockets(api.base_url.port) == 3)
 
 
 def test_cli_emails_the_code(environment, inbox):
