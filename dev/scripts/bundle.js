@@ -6,11 +6,15 @@ const cannedOrders = require('../orders.json');
 
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+const BUILD_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.spalla.invalid',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@spalla.invalid',
+};
 
 function runBuildTool(command, args) {
   execFileSync(command, args, {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...BUILD_SETTINGS, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
 
@@ -28,6 +32,9 @@ function checkContents(bundlePath) {
   );
 
   const bundle = readFileSync(bundlePath, 'utf8');
+  for (const [name, value] of Object.entries(BUILD_SETTINGS)) {
+    assert(bundle.includes(value), `${bundlePath} lacks ${name}=${value}`);
+  }
   for (const { code } of cannedOrders) {
     assert(!bundle.includes(code), `${bundlePath} contains the test code ${code}`);
   }
