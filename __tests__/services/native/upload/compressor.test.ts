@@ -90,6 +90,24 @@ test('an abort cancels the encoder and rejects, even if the library never settle
   expect(Video.cancelCompression).toHaveBeenCalledWith('task-1');
 });
 
+test('an abort during the launch’s clean-up starts no encoder', async () => {
+  const controller = new AbortController();
+
+  const compression = compressVideo(controller.signal);
+  controller.abort();
+
+  await expect(compression).rejects.toThrow('aborted');
+  expect(Video.compress).not.toHaveBeenCalled();
+});
+
+test('the recording stays in place when the library returns it as the output', async () => {
+  Video.compress.mockImplementation(async (sourceUri) => sourceUri);
+
+  await expect(compressVideo()).rejects.toThrow('skipped');
+
+  expect(RNFS.moveFile).not.toHaveBeenCalled();
+});
+
 test('a launch removes the outputs that an app kill left, and nothing else', async () => {
   const outputs = [
     `${UUID}.mp4`,

@@ -10,6 +10,7 @@ jest.mock('react-native-blob-util', () => ({
 jest.mock('react-native-fs', () => ({
   LibraryDirectoryPath: '/Library',
   exists: async () => true,
+  stat: jest.fn(),
   unlink: jest.fn(),
 }));
 
@@ -36,7 +37,10 @@ function mockResponse(status, text) {
   return mockTask(async () => ({ info: () => ({ status }), text: () => text }));
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  RNFS.stat.mockResolvedValue({ size: REQUEST.end - REQUEST.start });
+});
 
 test('it sends the byte range as a file, and follows no redirect', async () => {
   const { fetch } = mockResponse(204, null);
@@ -83,14 +87,38 @@ test.each([
   expect(RNFS.unlink).toHaveBeenCalledWith(CHUNK_PATH);
 });
 
-test('an abort during the copy cancels the request', async () => {
+test('a chunk that a full disk cut short is not sent', async () => {
+  const { fetch } = mockResponse(204, '');
+  RNFS.stat.mockResolvedValue({ size: 120 });
+
+  await expect(sendChunk(REQUEST)).rejects.toThrow('byteCount=120');
+
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('an abort during the copy starts no request', async () => {
   const controller = new AbortController();
-  const { cancel } = mockTask(() => new Promise(() => {}));
+  const { fetch } = mockResponse(204, '');
   BlobUtil.fs.slice.mockImplementationOnce(async () => controller.abort());
 
   await expect(sendChunk({ ...REQUEST, signal: controller.signal })).rejects.toThrow(
     'aborted'
   );
 
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('an abort during the request cancels it', async () => {
+  const controller = new AbortController();
+  const { cancel } = mockTask(
+    () => new Promise(() => setTimeout(() => controller.abort(), 100))
+  );
+
+  const outcome = sendChunk({ ...REQUEST, signal: controller.signal }).catch(
+    (error) => error.message
+  );
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await outcome).toMatch('aborted');
   expect(cancel).toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { getVideoMetaData, Video } from 'react-native-compressor';
 import RNFS from 'react-native-fs';
+import { throwIfAborted } from '../../../upload/abort';
 import type { VideoCompressor } from '../../upload';
 import { fileStore } from '../fileStore';
 import { prepareWritablePath, resolvePath } from '../privateDirectory';
@@ -30,9 +31,11 @@ export function createCompressor(startupCleanup: Promise<void>): VideoCompressor
   return {
     async compress({ sourcePath, outputPath, signal, onProgress, ...encoding }) {
       await startupCleanup;
+      throwIfAborted(signal);
+      const sourceUri = getFileUri(sourcePath);
       let cancellationId = '';
       const compression = Video.compress(
-        getFileUri(sourcePath),
+        sourceUri,
         {
           compressionMethod: 'manual',
           maxSize: encoding.maxEdgePx,
@@ -49,6 +52,10 @@ export function createCompressor(startupCleanup: Promise<void>): VideoCompressor
         const outputUri = await settleOnAbort(compression, signal, () =>
           Video.cancelCompression(cancellationId)
         );
+        // iOS returns the source when it cannot read its size. That is the only recording.
+        if (outputUri === sourceUri) {
+          throw new Error(`The compressor skipped sourcePath=${sourcePath}`);
+        }
         // On iOS, moveFile refuses to replace a file.
         await fileStore.remove(outputPath);
         await RNFS.moveFile(

@@ -1,4 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
+import { throwIfAborted } from '../../../upload/abort';
 import type { ChunkRequest, ChunkResponse } from '../../upload';
 import { fileStore } from '../fileStore';
 import { resolvePath } from '../privateDirectory';
@@ -12,6 +13,15 @@ export async function sendChunk(request: ChunkRequest): Promise<ChunkResponse> {
   const chunkPath = `${path}.chunk`;
   try {
     await BlobUtil.fs.slice(resolvePath(path), resolvePath(chunkPath), start, end);
+    // On iOS, slice ignores write errors, and the server would accept the short chunk.
+    const byteCount = await fileStore.getSize(chunkPath);
+    if (byteCount !== end - start) {
+      throw new Error(
+        `The chunk from start=${start} to end=${end} has byteCount=${byteCount}`
+      );
+    }
+    // iOS ignores the cancellation of a request that it is still building.
+    throwIfAborted(signal);
     // A redirect would resend the video to an address that the app did not choose.
     const task = BlobUtil.config({ followRedirect: false }).fetch(
       'PUT',

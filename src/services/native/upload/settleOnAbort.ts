@@ -1,4 +1,7 @@
-/** Settles as `task` does, but calls `cancel` and rejects as soon as `signal` aborts. */
+/**
+ * Settles as `task` does, but calls `cancel` and rejects as soon as `signal` aborts. The caller
+ * must not start `task` with a signal that has already aborted.
+ */
 export function settleOnAbort<Result>(
   task: Promise<Result>,
   signal: AbortSignal,
@@ -13,8 +16,5 @@ export function settleOnAbort<Result>(
     task.then(resolve, reject).finally(() => {
       signal.removeEventListener('abort', handleAbort);
     });
-    if (signal.aborted) {
-      handleAbort();
-    }
   });
 }
