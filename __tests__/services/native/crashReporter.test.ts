@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import * as Sentry from '@sentry/react-native';
 import { createCrashReporter } from '../../../src/services/native/crashReporter';
 
@@ -66,6 +67,20 @@ test.each(Object.entries(SECRETS))(
     expect(outgoing).not.toContain(secret);
   }
 );
+
+test('every breadcrumb source that the Android SDK can switch off is off', () => {
+  const androidSource = readFileSync(
+    'node_modules/@sentry/react-native/android/src/main/java/io/sentry/react/RNSentryStart.java',
+    'utf8'
+  );
+  const optionNames = androidSource.match(/(?<=hasKey\(")enable\w+Breadcrumbs/g);
+
+  createCrashReporter(DSN);
+
+  expect(Sentry.init.mock.lastCall[0]).toMatchObject(
+    Object.fromEntries(optionNames.map((name) => [name, false]))
+  );
+});
 
 test('an unreachable Sentry raises nothing', async () => {
   mockSend.mockRejectedValue(new Error('Network request failed'));

@@ -2,6 +2,21 @@ import * as Sentry from '@sentry/react-native';
 import { redactText } from '../../domain/redact';
 import type { CrashReporter } from '../core';
 
+/** Native crash reports bypass beforeSend, so they must not collect anything to redact. */
+const NATIVE_COLLECTION_OPTIONS: Sentry.ReactNativeOptions = {
+  // iOS
+  enableAutoBreadcrumbTracking: false,
+  enableMemoryIntrospection: false,
+  enableNetworkBreadcrumbs: false,
+  // Android
+  enableActivityLifecycleBreadcrumbs: false,
+  enableAppComponentBreadcrumbs: false,
+  enableAppLifecycleBreadcrumbs: false,
+  enableNetworkEventBreadcrumbs: false,
+  enableSystemEventBreadcrumbs: false,
+  enableUserInteractionBreadcrumbs: false,
+};
+
 function redactBreadcrumb({
   timestamp,
   category,
@@ -51,10 +66,7 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
       attachViewHierarchy: false,
       enableAutoSessionTracking: false,
       enableAutoPerformanceTracing: false,
-      // Native crash reports bypass beforeSend, so they must not collect anything to redact.
-      enableAutoBreadcrumbTracking: false,
-      enableNetworkBreadcrumbs: false,
-      enableMemoryIntrospection: false,
+      ...NATIVE_COLLECTION_OPTIONS,
       integrations: (defaults) => defaults.filter(({ name }) => name !== 'Breadcrumbs'),
       beforeBreadcrumb: redactBreadcrumb,
       beforeSend: redactEvent,
