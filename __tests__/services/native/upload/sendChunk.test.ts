@@ -91,7 +91,7 @@ test('a chunk that a full disk cut short is not sent', async () => {
   const { fetch } = mockResponse(204, '');
   RNFS.stat.mockResolvedValue({ size: 120 });
 
-  await expect(sendChunk(REQUEST)).rejects.toThrow('byteCount=120');
+  await expect(sendChunk(REQUEST)).rejects.toThrow('size=120');
 
   expect(fetch).not.toHaveBeenCalled();
 });

@@ -14,10 +14,10 @@ export async function sendChunk(request: ChunkRequest): Promise<ChunkResponse> {
   try {
     await BlobUtil.fs.slice(resolvePath(path), resolvePath(chunkPath), start, end);
     // On iOS, slice ignores write errors, and the server would accept the short chunk.
-    const byteCount = await fileStore.getSize(chunkPath);
-    if (byteCount !== end - start) {
+    const chunkSize = await fileStore.getSize(chunkPath);
+    if (chunkSize !== end - start) {
       throw new Error(
-        `The chunk from start=${start} to end=${end} has byteCount=${byteCount}`
+        `The chunk from start=${start} to end=${end} has size=${chunkSize}`
       );
     }
     // iOS ignores the cancellation of a request that it is still building.
