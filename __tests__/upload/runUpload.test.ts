@@ -208,6 +208,15 @@ describe('permanent failures', () => {
     expect(queue.getStatus().failure.kind).toBe('no_space');
   });
 
+  test('a chunk that does not fit on a full phone names the space', async () => {
+    phone.services.sendChunk.mockRejectedValue(new Error('ENOSPC'));
+    phone.services.files.getFreeBytes = async () => 100;
+
+    const { queue } = await runUntilSettled();
+
+    expect(queue.getStatus().failure).toEqual({ kind: 'no_space', passNumber: 1 });
+  });
+
   test('a failed compression restarts when the app returns to the foreground', async () => {
     phone.services.compressor.compress
       .mockRejectedValueOnce(new Error('Interrupted'))

@@ -4,7 +4,7 @@ import { appendChunk, fetchUploadOffset, startUpload } from '../api/uploads';
 import type { PassNumber } from '../domain/scanSession';
 import { getCompressedPath, getRemoteSessionId } from '../domain/upload';
 import { runAbortable } from './abort';
-import { getNextChunkBytes } from './chunkSize';
+import { getNextChunkBytes, MIN_CHUNK_BYTES } from './chunkSize';
 import { UploadFailedError } from './failures';
 import { hasCompressedCopy } from './preparePass';
 import type { UploadJob } from './UploadJob';
@@ -98,6 +98,10 @@ function sendRange(
       job.chunkBytes = getNextChunkBytes(job.chunkBytes, 'sent');
     } catch (error) {
       job.chunkBytes = getNextChunkBytes(job.chunkBytes, 'failed');
+      // Each chunk is copied to a file first, so no retry helps once the smallest does not fit.
+      if ((await job.runtime.services.files.getFreeBytes()) < MIN_CHUNK_BYTES) {
+        throw new UploadFailedError({ kind: 'no_space', passNumber });
+      }
       throw error;
     } finally {
       clearTimeout(stallTimer);
