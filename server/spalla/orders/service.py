@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from spalla.clock import get_current_time
@@ -27,7 +27,7 @@ def find_order(session: Session, id_or_reference: str) -> Order:
     order = session.scalar(select(Order).where(Order.order_reference == text))
     if order is None and (order_id := _parse_uuid(text)):
         order = session.get(Order, order_id)
-    return _require_found(order, text)
+    return _require_found(order or _find_reference_in_any_case(session, text), text)
 
 
 def require_active(order: Order) -> None:
@@ -62,6 +62,18 @@ def record_status_date(order: Order, status: OrderStatus, reached_at: datetime) 
     order.status_dates = {**order.status_dates, status: reached_at.astimezone(UTC).isoformat()}
     if status is OrderStatus.DELIVERED:
         order.delivered_at = reached_at
+
+
+def _find_reference_in_any_case(session: Session, reference: str) -> Order | None:
+    is_match = func.lower(Order.order_reference) == func.lower(reference)
+    orders = session.scalars(select(Order).where(is_match).order_by(Order.created_at)).all()
+    if len(orders) > 1:
+        references = ", ".join(repr(order.order_reference) for order in orders)
+        raise DomainError(
+            ErrorCode.INVALID_REQUEST,
+            f"The references {references} differ only in case. Type one of them exactly.",
+        )
+    return orders[0] if orders else None
 
 
 def _require_found(order: Order | None, identifier: UUID | str) -> Order:

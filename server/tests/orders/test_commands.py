@@ -31,6 +31,26 @@ def test_order_is_found_by_id_or_reference(run_cli, create_order, column):
     assert json.loads(result.stdout)["id"] == str(order.id)
 
 
+def test_reference_is_found_in_any_case(run_cli, create_order):
+    order = create_order(order_reference="SP-10482")
+
+    assert json.loads(run_cli("show-order", "sp-10482").stdout)["id"] == str(order.id)
+
+
+def test_exact_reference_wins_over_another_case(run_cli, create_order):
+    create_order(order_reference="AB")
+    order = create_order(order_reference="ab")
+
+    assert json.loads(run_cli("show-order", "ab").stdout)["id"] == str(order.id)
+
+
+def test_ambiguous_reference_names_the_candidates(run_cli, create_order):
+    create_order(order_reference="AB")
+    create_order(order_reference="ab")
+
+    assert "'AB', 'ab' differ only in case" in run_cli("show-order", "Ab").stderr
+
+
 def test_list_orders_filters_by_status(run_cli, create_order):
     create_order()
     uploaded = create_order(status="uploaded")
