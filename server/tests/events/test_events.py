@@ -24,15 +24,15 @@ def order(create_order):
 
 
 @pytest.fixture
-def subscribe(client, settings):
+def open_subscription(client, settings):
     @contextmanager
-    def open_subscription(order):
+    def connect_websocket(order):
         with client.websocket_connect(f"/orders/{order.id}/events") as websocket:
             websocket.send_json({"token": issue_token(settings, order)})
             assert websocket.receive_json() == SUBSCRIBED
             yield websocket
 
-    return open_subscription
+    return connect_websocket
 
 
 def receive_close_code(websocket):
@@ -41,15 +41,15 @@ def receive_close_code(websocket):
     return disconnect.value.code
 
 
-def test_staff_change_reaches_every_subscriber(order, subscribe, run_cli):
-    with subscribe(order) as first, subscribe(order) as second:
+def test_staff_change_reaches_every_subscriber(order, open_subscription, run_cli):
+    with open_subscription(order) as first, open_subscription(order) as second:
         run_cli("start-processing", order.id)
 
         assert [first.receive_json(), second.receive_json()] == [CHANGED, CHANGED]
 
 
-def test_each_change_is_announced(context, order, subscribe):
-    with subscribe(order) as websocket:
+def test_each_change_is_announced(context, order, open_subscription):
+    with open_subscription(order) as websocket:
         for _ in range(3):
             with context.begin() as session:
                 notify_order_changed(session, order.id)
@@ -57,9 +57,11 @@ def test_each_change_is_announced(context, order, subscribe):
             assert websocket.receive_json() == CHANGED
 
 
-def test_change_of_another_order_is_not_announced(context, order, create_order, subscribe, run_cli):
+def test_change_of_another_order_is_not_announced(
+    context, order, create_order, open_subscription, run_cli
+):
     other_order = create_order(status="uploaded")
-    with subscribe(order) as websocket, subscribe(other_order) as other_websocket:
+    with open_subscription(order) as websocket, open_subscription(other_order) as other_websocket:
         run_cli("start-processing", other_order.id)
         other_websocket.receive_json()
         reset_device(context, order.id)
@@ -67,8 +69,8 @@ def test_change_of_another_order_is_not_announced(context, order, create_order, 
         assert receive_close_code(websocket) == 4401
 
 
-def test_revocation_closes_the_socket(context, order, subscribe):
-    with subscribe(order) as websocket:
+def test_revocation_closes_the_socket(context, order, open_subscription):
+    with open_subscription(order) as websocket:
         reset_device(context, order.id)
 
         assert receive_close_code(websocket) == 4401
@@ -98,12 +100,12 @@ def test_silent_client_is_closed_without_being_signed_out(client, order, monkeyp
         assert receive_close_code(websocket) == 1013
 
 
-def test_subscribers_refetch_after_the_listener_reconnects(context, order, subscribe):
+def test_subscribers_refetch_after_the_listener_reconnects(context, order, open_subscription):
     terminate_listener = text(
         "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
         " WHERE datname = current_database() AND application_name = :name"
     )
-    with subscribe(order) as websocket:
+    with open_subscription(order) as websocket:
         with context.begin() as session:
             session.execute(terminate_listener, {"name": APPLICATION_NAME})
 

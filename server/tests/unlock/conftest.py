@@ -9,7 +9,7 @@ def order(create_order):
 
 
 @pytest.fixture
-def unlock(client):
+def post_unlock(client):
     def post(code=CODE, device_id="phone", attempt_id=None):
         body = {"code": code, "deviceId": device_id, "attemptId": attempt_id}
         return client.post("/unlock", json=body)
@@ -18,6 +18,6 @@ def unlock(client):
 
 
 @pytest.fixture
-def fail_unlock(unlock):
+def fail_unlock(post_unlock):
     """Send `count` wrong codes and return the responses."""
-    return lambda count, **options: [unlock(WRONG_CODE, **options) for _ in range(count)]
+    return lambda count, **options: [post_unlock(WRONG_CODE, **options) for _ in range(count)]

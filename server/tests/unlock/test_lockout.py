@@ -30,18 +30,18 @@ class TestDeviceLimit:
 
         assert delays == [None, None, None, None, 600]
 
-    def test_valid_code_is_refused_during_the_lockout(self, order, unlock, fail_unlock):
+    def test_valid_code_is_refused_during_the_lockout(self, order, post_unlock, fail_unlock):
         fail_unlock(5)
 
-        response = unlock()
+        response = post_unlock()
 
         assert get_error(response) == (429, "locked")
         assert (response.json()["retryAfterS"], response.headers["Retry-After"]) == (600, "600")
 
-    def test_already_used_counts_as_a_failure(self, order, unlock):
-        unlock(device_id="owner")
+    def test_already_used_counts_as_a_failure(self, order, post_unlock):
+        post_unlock(device_id="owner")
 
-        assert [unlock().status_code for _ in range(6)] == [409] * 5 + [429]
+        assert [post_unlock().status_code for _ in range(6)] == [409] * 5 + [429]
 
     def test_lockout_starts_at_the_fifth_failure(self, fail_unlock, time_machine):
         fail_unlock(4)
@@ -63,19 +63,19 @@ class TestDeviceLimit:
 
         assert get_attempts_remaining(fail_unlock(5)) == [4, 3, 2, 1, 0]
 
-    def test_success_resets_the_count(self, order, unlock, fail_unlock):
+    def test_success_resets_the_count(self, order, post_unlock, fail_unlock):
         fail_unlock(4)
-        unlock()
+        post_unlock()
 
         assert get_attempts_remaining(fail_unlock(1)) == [4]
 
-    def test_other_devices_are_unaffected(self, order, unlock, fail_unlock):
+    def test_other_devices_are_unaffected(self, order, post_unlock, fail_unlock):
         fail_unlock(5)
 
-        assert unlock(device_id="other").status_code == 200
+        assert post_unlock(device_id="other").status_code == 200
 
-    def test_malformed_code_does_not_count(self, unlock, fail_unlock):
-        unlock("SHORT")
+    def test_malformed_code_does_not_count(self, post_unlock, fail_unlock):
+        post_unlock("SHORT")
 
         assert get_attempts_remaining(fail_unlock(1)) == [4]
 
@@ -95,13 +95,13 @@ class TestRetries:
     def test_same_attempt_and_code_count_once(self, fail_unlock):
         assert get_attempts_remaining(fail_unlock(3, attempt_id="a")) == [4, 4, 4]
 
-    def test_same_attempt_with_another_code_counts_again(self, unlock):
-        responses = [unlock(code, attempt_id="a") for code in (WRONG_CODE, "DDDDEEEEFFFF")]
+    def test_same_attempt_with_another_code_counts_again(self, post_unlock):
+        responses = [post_unlock(code, attempt_id="a") for code in (WRONG_CODE, "DDDDEEEEFFFF")]
 
         assert get_attempts_remaining(responses) == [4, 3]
 
-    def test_new_attempt_with_the_same_code_counts_again(self, unlock):
-        responses = [unlock(WRONG_CODE, attempt_id=attempt_id) for attempt_id in "ab"]
+    def test_new_attempt_with_the_same_code_counts_again(self, post_unlock):
+        responses = [post_unlock(WRONG_CODE, attempt_id=attempt_id) for attempt_id in "ab"]
 
         assert get_attempts_remaining(responses) == [4, 3]
 
@@ -112,8 +112,8 @@ class TestAddressLimit:
         return settings.model_copy(update={"address_failure_limit": 3})
 
     @pytest.fixture
-    def fail_from_new_devices(self, unlock):
-        return lambda device_ids: [unlock(WRONG_CODE, device_id) for device_id in device_ids]
+    def fail_from_new_devices(self, post_unlock):
+        return lambda device_ids: [post_unlock(WRONG_CODE, device_id) for device_id in device_ids]
 
     def test_changing_the_device_id_does_not_avoid_it(self, fail_from_new_devices):
         responses = fail_from_new_devices("abcd")
@@ -121,9 +121,9 @@ class TestAddressLimit:
         assert [response.status_code for response in responses] == [404, 404, 404, 429]
         assert get_attempts_remaining(responses[:3]) == [2, 1, 0]
 
-    def test_success_does_not_reset_it(self, order, unlock, fail_unlock):
+    def test_success_does_not_reset_it(self, order, post_unlock, fail_unlock):
         fail_unlock(2)
-        unlock()
+        post_unlock()
 
         assert [response.status_code for response in fail_unlock(2)] == [404, 429]
 

@@ -8,31 +8,31 @@ from spalla.unlock.service import release_device
 from tests.unlock.attempts import CODE, WRONG_CODE, get_auth_headers
 
 
-def test_valid_code_returns_the_order(order, unlock):
-    body = unlock().json()["order"]
+def test_valid_code_returns_the_order(order, post_unlock):
+    body = post_unlock().json()["order"]
 
     assert body["id"] == str(order.id)
     assert (body["instrument"], body["size"], body["status"]) == ("violin", "4/4", "unlocked")
 
 
-def test_token_opens_the_order(client, order, unlock):
-    response = unlock()
+def test_token_opens_the_order(client, order, post_unlock):
+    response = post_unlock()
 
     read = client.get(f"/orders/{order.id}", headers=get_auth_headers(response))
 
     assert read.json() == response.json()["order"]
 
 
-def test_player_does_not_receive_the_email_address(order, unlock):
-    assert order.email not in unlock().text
+def test_player_does_not_receive_the_email_address(order, post_unlock):
+    assert order.email not in post_unlock().text
 
 
-def test_code_is_normalised(order, unlock):
-    assert unlock(" k7mq–4xwd\u00a0９rtb\u200b").status_code == 200
+def test_code_is_normalised(order, post_unlock):
+    assert post_unlock(" k7mq–4xwd\u00a0９rtb\u200b").status_code == 200
 
 
-def test_unknown_code_is_not_recognised(unlock):
-    response = unlock(WRONG_CODE)
+def test_unknown_code_is_not_recognised(post_unlock):
+    response = post_unlock(WRONG_CODE)
 
     assert response.status_code == 404
     assert response.json() == {
@@ -42,8 +42,8 @@ def test_unknown_code_is_not_recognised(unlock):
     }
 
 
-def test_malformed_code_is_refused_without_being_echoed(unlock):
-    response = unlock("K7MQ4XWD9RT")
+def test_malformed_code_is_refused_without_being_echoed(post_unlock):
+    response = post_unlock("K7MQ4XWD9RT")
 
     assert response.status_code == 422
     assert response.json() == {
@@ -52,30 +52,30 @@ def test_malformed_code_is_refused_without_being_echoed(unlock):
     }
 
 
-def test_second_device_is_refused(order, unlock):
-    unlock(device_id="first")
+def test_second_device_is_refused(order, post_unlock):
+    post_unlock(device_id="first")
 
-    response = unlock(device_id="second")
+    response = post_unlock(device_id="second")
 
     assert response.status_code == 409
     assert response.json()["error"] == "already_used"
     assert response.json()["attemptsRemaining"] == 4
 
 
-def test_bound_device_redeems_again_and_both_tokens_work(client, order, unlock):
-    responses = [unlock(), unlock()]
+def test_bound_device_redeems_again_and_both_tokens_work(client, order, post_unlock):
+    responses = [post_unlock(), post_unlock()]
 
     reads = [client.get(f"/orders/{order.id}", headers=get_auth_headers(r)) for r in responses]
 
     assert [read.status_code for read in reads] == [200, 200]
 
 
-def test_unlocked_date_is_the_first_redemption(order, unlock, time_machine):
+def test_unlocked_date_is_the_first_redemption(order, post_unlock, time_machine):
     time_machine.move_to("2027-03-01T10:00:00Z", tick=False)
-    unlock()
+    post_unlock()
     time_machine.shift(timedelta(days=3))
 
-    assert unlock().json()["order"]["statusDates"] == {"unlocked": "2027-03-01T10:00:00Z"}
+    assert post_unlock().json()["order"]["statusDates"] == {"unlocked": "2027-03-01T10:00:00Z"}
 
 
 def test_devices_racing_for_one_code_give_one_winner(app, order):
@@ -90,28 +90,28 @@ def test_devices_racing_for_one_code_give_one_winner(app, order):
     assert Counter(response.status_code for response in responses) == {200: 1, 409: 7}
 
 
-def test_release_frees_the_code_for_another_device(client, order, unlock):
-    headers = get_auth_headers(unlock(device_id="first"))
+def test_release_frees_the_code_for_another_device(client, order, post_unlock):
+    headers = get_auth_headers(post_unlock(device_id="first"))
 
     response = client.delete(f"/orders/{order.id}/device", headers=headers)
 
     assert response.status_code == 204
-    assert unlock(device_id="second").status_code == 200
+    assert post_unlock(device_id="second").status_code == 200
 
 
-def test_released_token_stays_revoked_after_a_new_redemption(client, order, unlock):
-    headers = get_auth_headers(unlock())
+def test_released_token_stays_revoked_after_a_new_redemption(client, order, post_unlock):
+    headers = get_auth_headers(post_unlock())
     client.delete(f"/orders/{order.id}/device", headers=headers)
-    unlock()
+    post_unlock()
 
     assert client.get(f"/orders/{order.id}", headers=headers).status_code == 401
 
 
-def test_delayed_release_leaves_a_later_binding(context, order, unlock, reload_order):
-    unlock(device_id="first")
+def test_delayed_release_leaves_a_later_binding(context, order, post_unlock, reload_order):
+    post_unlock(device_id="first")
     authorised_order = reload_order(order)
     release_device(context, authorised_order)
-    unlock(device_id="second")
+    post_unlock(device_id="second")
 
     release_device(context, authorised_order)
 

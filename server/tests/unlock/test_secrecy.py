@@ -10,7 +10,7 @@ DEVICE_ID = "vendor-id-of-the-phone"
 
 
 @pytest.fixture
-def used_secrets(caplog, client, staff_client, mailer, unlock):
+def used_secrets(caplog, client, staff_client, mailer, post_unlock):
     """Take an order through successes and failures, and return every secret involved."""
     caplog.set_level(logging.DEBUG)
     caplog.set_level(logging.DEBUG, "sqlalchemy.engine.Engine")
@@ -18,11 +18,11 @@ def used_secrets(caplog, client, staff_client, mailer, unlock):
     creation = {"instrument": "violin", "size": "4/4", "email": "player@example.com"}
     created = staff_client.post("/staff/orders", json=creation).json()
     code = created["code"]
-    response = unlock(code, DEVICE_ID, attempt_id="first")
+    response = post_unlock(code, DEVICE_ID, attempt_id="first")
     client.get(f"/orders/{created['order']['id']}", headers=get_auth_headers(response))
-    unlock(code, "another-phone", attempt_id="second")
-    unlock(WRONG_CODE, DEVICE_ID, attempt_id="third")
-    unlock(f"{code}!", DEVICE_ID)
+    post_unlock(code, "another-phone", attempt_id="second")
+    post_unlock(WRONG_CODE, DEVICE_ID, attempt_id="third")
+    post_unlock(f"{code}!", DEVICE_ID)
     api_key = staff_client.headers["Authorization"].removeprefix("Bearer ")
     return [code, format_code(code), WRONG_CODE, response.json()["token"], api_key, DEVICE_ID]
 

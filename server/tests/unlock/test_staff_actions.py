@@ -13,33 +13,33 @@ NEW_EMAIL = {"email": "new@example.com"}
     [("DELETE", "/device", None), ("POST", "/code", None), ("PATCH", "", NEW_EMAIL)],
     ids=["reset", "reissue", "corrected email"],
 )
-def test_token_is_revoked(client, staff_client, order, unlock, method, path, body):
-    headers = get_auth_headers(unlock())
+def test_token_is_revoked(client, staff_client, order, post_unlock, method, path, body):
+    headers = get_auth_headers(post_unlock())
 
     staff_client.request(method, f"/staff/orders/{order.id}{path}", json=body)
 
     assert client.get(f"/orders/{order.id}", headers=headers).status_code == 401
 
 
-def test_reset_frees_the_code_for_another_device(order, unlock, run_cli):
-    unlock(device_id="first")
+def test_reset_frees_the_code_for_another_device(order, post_unlock, run_cli):
+    post_unlock(device_id="first")
 
     run_cli("reset-device", order.id)
 
-    assert unlock(device_id="second").status_code == 200
+    assert post_unlock(device_id="second").status_code == 200
 
 
-def test_reissue_replaces_the_code(order, unlock, run_cli):
-    unlock(device_id="first")
+def test_reissue_replaces_the_code(order, post_unlock, run_cli):
+    post_unlock(device_id="first")
 
     new_code = json.loads(run_cli("reissue-code", order.id).stdout)["code"]
 
-    assert unlock(device_id="first").json()["error"] == "not_recognised"
-    assert unlock(new_code, device_id="second").status_code == 200
+    assert post_unlock(device_id="first").json()["error"] == "not_recognised"
+    assert post_unlock(new_code, device_id="second").status_code == 200
 
 
-def test_reissue_emails_the_new_code(staff_client, order, unlock, mailer):
-    unlock()
+def test_reissue_emails_the_new_code(staff_client, order, post_unlock, mailer):
+    post_unlock()
 
     new_code = staff_client.post(f"/staff/orders/{order.id}/code").json()["code"]
 
@@ -54,8 +54,8 @@ def test_reissue_before_the_first_unlock_repeats_the_instructions(staff_client, 
     assert "hardcover book" in mailer.messages[0].text
 
 
-def test_corrected_email_invalidates_the_misdelivered_code(staff_client, order, unlock):
+def test_corrected_email_invalidates_the_misdelivered_code(staff_client, order, post_unlock):
     response = staff_client.patch(f"/staff/orders/{order.id}", json=NEW_EMAIL)
 
-    assert unlock().json()["error"] == "not_recognised"
-    assert unlock(response.json()["code"]).status_code == 200
+    assert post_unlock().json()["error"] == "not_recognised"
+    assert post_unlock(response.json()["code"]).status_code == 200
