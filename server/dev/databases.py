@@ -3,12 +3,14 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import cast
 from uuid import uuid4
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from kombu import Connection
+from kombu.transport.sqlalchemy import Channel
 from psycopg import sql
 
 from dev.context import get_database_url
@@ -43,6 +45,8 @@ def create_broker_queue(broker_url: str) -> None:
     """Create the PostgreSQL broker's tables, which the API and the worker would race to create."""
     with Connection(broker_url) as connection:
         connection.SimpleQueue("celery").close()
+        # Closing the connection leaves the transport's transaction open.
+        cast(Channel, connection.default_channel).session.close()
 
 
 @contextmanager
