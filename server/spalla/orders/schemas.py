@@ -3,14 +3,12 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import (
-    AfterValidator,
     AwareDatetime,
     BeforeValidator,
     ConfigDict,
+    EmailStr,
     Field,
     StringConstraints,
-    WithJsonSchema,
-    validate_email,
 )
 
 from spalla.mail.mailer import EmailStatus
@@ -28,15 +26,6 @@ def _convert_number_to_text(value: object) -> object:
     return str(value) if type(value) in (int, float) else value
 
 
-def _normalise_email(text: str) -> str:
-    _display_name, address = validate_email(text)
-    return address
-
-
-# `EmailStr` would import the slow email-validator on every start of the CLI.
-EmailAddress = Annotated[
-    str, AfterValidator(_normalise_email), WithJsonSchema({"type": "string", "format": "email"})
-]
 InstrumentName = Annotated[Instrument, BeforeValidator(_normalise_name)]
 ShortText = Annotated[Text, Field(max_length=64), BeforeValidator(_convert_number_to_text)]
 
@@ -74,14 +63,14 @@ class StaffRequest(Schema):
 class OrderCreation(StaffRequest):
     instrument: InstrumentName
     size: ShortText
-    email: EmailAddress
+    email: EmailStr
     order_reference: ShortText | None = None
 
 
 class OrderCorrection(StaffRequest):
     instrument: InstrumentName | None = None
     size: ShortText | None = None
-    email: EmailAddress | None = None
+    email: EmailStr | None = None
 
 
 class OrderFilter(StaffRequest):

@@ -83,6 +83,7 @@ def _remove_if_orphaned(context: AppContext, directory: Path) -> None:
         modified_at = datetime.fromtimestamp(directory.stat().st_mtime, UTC)
         is_orphaned = get_current_time() - modified_at > ORPHAN_GRACE_PERIOD
     else:
-        is_orphaned = upload.status is UploadStatus.STORED
+        # A purge finds no files while the staging directory's mount is absent.
+        is_orphaned = upload.status is UploadStatus.STORED or upload.purged_at is not None
     if is_orphaned:
         service.get_staged_upload(context, upload_id).remove_files()

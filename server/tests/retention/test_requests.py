@@ -22,6 +22,22 @@ def test_a_request_completes_only_once_the_videos_are_gone(phone, store_scan, ru
     assert list_stored_ids(context) == []
 
 
+def test_staged_videos_go_once_an_absent_staging_mount_returns(
+    phone, run_jobs, run_periodic_jobs, context, job_queue
+):
+    phone.send_scan()
+    job_queue.jobs.clear()
+    phone.request_deletion()
+    directory = context.settings.staging_directory
+    unmounted_directory = directory.rename(directory.with_name("unmounted"))
+    run_jobs()
+
+    unmounted_directory.rename(directory)
+    run_periodic_jobs()
+
+    assert list_staged_ids(context) == []
+
+
 def test_a_request_covers_a_partial_rescan_too(phone, store_scan, run_jobs, context):
     store_scan("first")
     upload_id = phone.send_partial_pass("second")
