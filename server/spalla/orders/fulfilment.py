@@ -3,9 +3,12 @@
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
+from sqlalchemy.orm import Session
+
 from spalla.clock import get_current_time
 from spalla.context import AppContext
 from spalla.errors import DomainError, ErrorCode
+from spalla.meshes.models import Mesh
 from spalla.orders.emails import send_rescan_email
 from spalla.orders.models import Order
 from spalla.orders.schemas import RescanRequest, RescanResult, StaffOrder, StatusUpdate
@@ -33,6 +36,10 @@ def request_rescan(context: AppContext, order_id: UUID, request: RescanRequest) 
     with context.begin() as session:
         order = lock_order(session, order_id)
         require_active(order)
+        if order.status is OrderStatus.PLACEMENT_CONFIRMED:
+            _require_expired_mesh(session, order)
+            # The videos were deleted with the mesh, so the new scan starts a new retention period.
+            order.scanned_at = None
         is_repeat = order.status is OrderStatus.UNLOCKED and order.rescan_reason is not None
         if order.status.is_at_least(OrderStatus.UPLOADED):
             change_status(order, OrderStatus.UNLOCKED)
@@ -64,6 +71,16 @@ def update_status(context: AppContext, order_id: UUID, update: StatusUpdate) -> 
                 "Give a date to correct when it was reached.",
             )
     return StaffOrder.model_validate(order)
+
+
+def _require_expired_mesh(session: Session, order: Order) -> None:
+    """A confirmed placement cannot be reopened without its mesh, so only a new scan helps."""
+    mesh = session.get(Mesh, order.id)
+    if mesh is None or mesh.deleted_at is None:
+        raise DomainError(
+            ErrorCode.INVALID_STATUS,
+            f"Order {order.id} has a confirmed placement. Reopen it before requesting a re-scan.",
+        )
 
 
 def _resolve_time(order: Order, reached_at: datetime | date) -> datetime:

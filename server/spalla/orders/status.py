@@ -26,7 +26,11 @@ TRANSITIONS: dict[OrderStatus, set[OrderStatus]] = {
     OrderStatus.UPLOADED: {OrderStatus.PROCESSING, OrderStatus.UNLOCKED},
     OrderStatus.PROCESSING: {OrderStatus.READY_TO_PLACE, OrderStatus.UNLOCKED},
     OrderStatus.READY_TO_PLACE: {OrderStatus.PLACEMENT_CONFIRMED, OrderStatus.UNLOCKED},
-    OrderStatus.PLACEMENT_CONFIRMED: {OrderStatus.PRINTING, OrderStatus.READY_TO_PLACE},
+    OrderStatus.PLACEMENT_CONFIRMED: {
+        OrderStatus.PRINTING,
+        OrderStatus.READY_TO_PLACE,
+        OrderStatus.UNLOCKED,
+    },
     OrderStatus.PRINTING: {OrderStatus.SHIPPED},
     OrderStatus.SHIPPED: {OrderStatus.DELIVERED},
     OrderStatus.DELIVERED: set(),
