@@ -17,7 +17,7 @@ SERVER_LIBRARIES = {"boto3", "celery", "fastapi", "fastapi_mail", "jinja2", "jwt
 @pytest.mark.parametrize(
     ("modules", "forbidden"),
     [
-        (CLI_MODULES, {*MEDIA_LIBRARIES, *SERVER_LIBRARIES, "dev", "email_validator"}),
+        (CLI_MODULES, {*MEDIA_LIBRARIES, *SERVER_LIBRARIES, "dev"}),
         ("spalla.admin", {"psycopg", "pydantic", "sqlalchemy", "typer"}),
         ("spalla.production.api", {*MEDIA_LIBRARIES, "dev"}),
         ("spalla.placement.geometry", MEDIA_LIBRARIES - {"numpy"}),

@@ -5,7 +5,7 @@ from ipaddress import ip_address, ip_network
 from typing import Annotated, Self
 from urllib.parse import parse_qs, urlsplit
 
-from pydantic import AfterValidator, Field, SecretStr, field_validator, model_validator
+from pydantic import AfterValidator, EmailStr, Field, SecretStr, field_validator, model_validator
 from pydantic_settings import NoDecode
 
 from spalla.mail.smtp import SmtpSecurity
@@ -50,13 +50,12 @@ def _is_local(host: str | None) -> bool:
 Secret = Annotated[SecretStr, AfterValidator(_reject_placeholder)]
 Key = Annotated[Secret, AfterValidator(_require_strong_key)]
 Required = Annotated[str, Field(min_length=1)]
-EmailAddress = Annotated[str, Field(pattern=r"^[^@\s<>]+@[^@\s<>]+\.[^@\s<>]+$")]
 
 
 class ProductionSettings(Settings):
     token_signing_key: Key
     code_lookup_key: Key
-    support_email: EmailAddress
+    support_email: EmailStr
     trusted_proxies: Annotated[list[str], NoDecode]
 
     s3_bucket: Required
@@ -70,7 +69,7 @@ class ProductionSettings(Settings):
     smtp_security: SmtpSecurity = "starttls"
     smtp_username: str = ""
     smtp_password: Secret = SecretStr("")
-    mail_sender: EmailAddress
+    mail_sender: EmailStr
 
     @field_validator("trusted_proxies", mode="before")
     @classmethod

@@ -52,6 +52,7 @@ def test_every_missing_variable_is_named(production_variables):
         ("TRUSTED_PROXIES", ""),
         ("STAGING_DIRECTORY", "."),
         ("MAIL_SENDER", "orders"),
+        ("MAIL_SENDER", "orders@spalla.local"),
     ],
 )
 def test_unsafe_value_is_refused_by_name(production_variables, name, value):
