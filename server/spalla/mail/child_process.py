@@ -25,7 +25,8 @@ def _import_mail_library() -> None:
 
 def start_mail_process() -> "Pool":
     """Call this before opening a connection, which a forked child would share."""
-    # The parent handles Ctrl-C. Unlike a ProcessPoolExecutor's, a Pool's child exits with it.
+    # The parent handles Ctrl-C. If it is killed, a Pool's child exits after the current task,
+    # whereas a ProcessPoolExecutor's would wait for ever.
     pool = multiprocessing.Pool(1, signal.signal, (signal.SIGINT, signal.SIG_IGN))
     pool.apply_async(_import_mail_library)
     return pool

@@ -1,6 +1,7 @@
 """The production API server: `python -m spalla.production.api`."""
 
 import os
+import signal
 import socket
 import sys
 from typing import Annotated, Any
@@ -35,6 +36,12 @@ class ApiWorker(UvicornWorker):
         "ws_max_size": JSON_LIMIT_BYTES,
         "timeout_graceful_shutdown": SHUTDOWN_TIMEOUT_S,
     }
+
+    async def callback_notify(self) -> None:
+        """Shut down if the supervisor was killed, so that a new server can take the port."""
+        if os.getppid() != self.ppid:
+            signal.raise_signal(signal.SIGTERM)
+        await super().callback_notify()
 
 
 class ApiServer(BaseApplication):
