@@ -1,6 +1,7 @@
 import { createTestPhone } from '../../dev/testing/createTestPhone';
 import { storeScan, storeState } from '../../dev/testing/renderApp';
 import { createStore } from '../../src/store/createStore';
+import { scanSubmitted } from '../../src/store/scansSlice';
 import {
   discardPasses,
   discardScan,
@@ -28,6 +29,24 @@ test('a failed read leaves the stored state untouched', async () => {
   await jest.runAllTimersAsync();
 
   expect(phone.storage.items).toEqual(storedItems);
+});
+
+test('a failed write is repeated', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = createTestPhone();
+  await storeScan(phone, 'order');
+  const store = await createStore(phone.services);
+  await jest.runAllTimersAsync();
+  jest
+    .spyOn(phone.services.keyValueStorage, 'setItem')
+    .mockRejectedValueOnce(new Error('ENOSPC'))
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+
+  store.dispatch(scanSubmitted({ orderId: 'order' }));
+  await jest.runAllTimersAsync();
+
+  const nextStore = await createStore(phone.services);
+  expect(nextStore.getState().scans.order.isSubmitted).toBe(true);
 });
 
 test('discarding a scan removes its recordings', async () => {

@@ -22,6 +22,7 @@ import { captureSlice } from './captureSlice';
 import { lockoutSlice } from './lockoutSlice';
 import { placementDraftsSlice } from './placementDraftsSlice';
 import { preparationSlice } from './preparationSlice';
+import { createRetryingStorage } from './retryingStorage';
 import { scansSlice } from './scansSlice';
 import { uploadsSlice } from './uploadsSlice';
 
@@ -54,7 +55,7 @@ export async function createStore(services: AppServices): Promise<AppStore> {
     key: 'spalla',
     version: STATE_VERSION,
     migrate: createMigrate(MIGRATIONS),
-    storage: services.keyValueStorage,
+    storage: createRetryingStorage(services.keyValueStorage),
     blacklist: [authSlice.name],
     timeout: 0,
     writeFailHandler: (error) => services.crashReporter.captureError(error),
