@@ -18,6 +18,8 @@ export async function createQueryClient(storage: KeyValueStorage): Promise<Query
     defaultOptions: {
       queries: {
         networkMode: 'always',
+        // With the default of 0, setting the clock back would keep cached data fresh.
+        staleTime: -Infinity,
         refetchOnReconnect: true,
         gcTime: Infinity,
         retry: (failureCount, error) =>
