@@ -65,6 +65,8 @@ describe('interpretPaste', () => {
   test.each([
     ['the code alone', 'k7mq 4xwd 9rtb'],
     ['quotes and a full stop', '“K7MQ-4XWD-9RTB”.'],
+    ['a selection that starts early', 'e:\n\n    K7MQ-4XWD-9RTB'],
+    ['a selection that ends late', 'K7MQ-4XWD-9RTB\n\n1.'],
     ['a label', 'Code: K7MQ-4XWD-9RTB'],
     ['a lower-case code in a sentence', 'the code is k7mq-4xwd-9rtb thanks'],
     ['the same code twice', 'Your code: K7MQ-4XWD-9RTB\nEnter K7MQ4XWD9RTB in the app'],
@@ -104,6 +106,10 @@ describe('interpretPaste', () => {
     expect(interpretPaste('We make that rest when measurements arrive').kind).toBe(
       'no_code'
     );
+  });
+
+  test('does not mistake a short message for a code', () => {
+    expect(interpretPaste('see you at 5').kind).toBe('no_code');
   });
 
   test('reports blank text as empty', () => {

@@ -1,5 +1,7 @@
 export const CODE_LENGTH = 12;
 export const CODE_GROUP_LENGTH = 4;
+/** Shorter pasted text is something else, and must not replace what the player typed. */
+const MIN_MISTYPED_CODE_LENGTH = CODE_LENGTH - 2;
 
 const SYMBOL = '[A-HJ-NP-Z2-9]';
 const SYMBOL_PATTERN = new RegExp(`^${SYMBOL}$`);
@@ -84,6 +86,11 @@ function findCodes(text: string): string[] {
   return [...new Set(candidates.map(normaliseCode))];
 }
 
+/** Dashes show where the code starts and ends, even in a selection that overshoots it. */
+function isGroupedAsInEmail(text: string): boolean {
+  return new RegExp(`${GROUP}-${GROUP}-${GROUP}`, 'i').test(convertToAscii(text));
+}
+
 /**
  * Decides what pasted text puts in the field. Text of about a code's length goes in
  * whole, so that a mistake in it gets a hint; from longer text, the one code is taken.
@@ -100,8 +107,13 @@ export function interpretPaste(text: string): PasteResult {
   if (otherCodes.length > 0) {
     return { kind: 'several_codes' };
   }
-  if (code && (isProse || alphanumericCount === CODE_LENGTH)) {
+  if (
+    code &&
+    (isProse || alphanumericCount === CODE_LENGTH || isGroupedAsInEmail(text))
+  ) {
     return { kind: 'code', text: code };
   }
-  return isProse ? { kind: 'no_code' } : { kind: 'code', text: normalisedText };
+  return isProse || alphanumericCount < MIN_MISTYPED_CODE_LENGTH
+    ? { kind: 'no_code' }
+    : { kind: 'code', text: normalisedText };
 }
