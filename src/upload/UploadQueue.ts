@@ -59,7 +59,7 @@ export class UploadQueue {
     this.replaceJob(this.findSubmittedSession());
   }
 
-  /** Retries what a spell in the background may have caused, or the player may have fixed. */
+  /** Retries failures that backgrounding may have caused, or the player may have fixed. */
   handleForeground(): void {
     const { status } = this;
     if (
