@@ -1,9 +1,13 @@
 import { createBoardOutput } from '../../dev/detection/syntheticOutputs';
-import { decodeBoard } from '../../src/detection/board';
+import { decodeBoard, MIN_BOARD_SCORE } from '../../src/detection/board';
+
+function decodeValues(values: Parameters<typeof createBoardOutput>[0]) {
+  return decodeBoard(createBoardOutput(values), MIN_BOARD_SCORE);
+}
 
 describe('decodeBoard', () => {
   it('returns the corners of a usable board in printed order', () => {
-    const board = decodeBoard(createBoardOutput({ width: 0.25, height: 0.125 }));
+    const board = decodeValues({ width: 0.25, height: 0.125 });
 
     expect(board).toEqual({
       corners: [
@@ -22,7 +26,7 @@ describe('decodeBoard', () => {
     ['refinement did not converge', { lastCorrection: 0.2 }],
     ['a degenerate quad made the scores NaN', { boardScore: NaN, lastCorrection: NaN }],
   ])('returns null when %s', (_, values) => {
-    expect(decodeBoard(createBoardOutput(values))).toBeNull();
+    expect(decodeValues(values)).toBeNull();
   });
 
   it.each([
@@ -32,12 +36,12 @@ describe('decodeBoard', () => {
     ['too_dark', { brightness: 0.05 }],
     ['blurred', {}],
   ])('reports an unusable board as %s', (issue, values) => {
-    const board = decodeBoard(createBoardOutput({ usableScore: 0.1, ...values }));
+    const board = decodeValues({ usableScore: 0.1, ...values });
 
     expect(board).toMatchObject({ isUsable: false, issue });
   });
 
   it('reports no issue for a partly covered board that still decodes', () => {
-    expect(decodeBoard(createBoardOutput({ occludedShare: 0.3 }))?.issue).toBeNull();
+    expect(decodeValues({ occludedShare: 0.3 })?.issue).toBeNull();
   });
 });

@@ -1,11 +1,11 @@
 import { createBoardOutput } from '../../dev/detection/syntheticOutputs';
-import { type Board, decodeBoard } from '../../src/detection/board';
+import { type Board, decodeBoard, MIN_BOARD_SCORE } from '../../src/detection/board';
 import {
-  INITIAL_TRACKER_STATE,
+  INITIAL_PLAYER_TRACK,
   SEED_REGIONS,
   selectRegion,
-  type TrackerState,
-  updateTracker,
+  type PlayerTrack,
+  updatePlayerTrack,
 } from '../../src/detection/playerTracker';
 import type { Pose } from '../../src/detection/pose';
 
@@ -27,17 +27,17 @@ function createPose(x: number, confidence = 0.85): Pose {
 function trackPeople(
   people: Pose[],
   frameCount: number,
-  initialState = INITIAL_TRACKER_STATE,
+  initialTrack = INITIAL_PLAYER_TRACK,
   board: Board | null = null
-): TrackerState {
-  let state = initialState;
+): PlayerTrack {
+  let track = initialTrack;
   for (let index = 0; index < frameCount; index++) {
-    const { center } = selectRegion(state);
+    const { center } = selectRegion(track);
     const measureOffset = (pose: Pose) => Math.abs(pose.player.head.x - center.x);
     const [nearest] = [...people].sort((a, b) => measureOffset(a) - measureOffset(b));
-    state = updateTracker(state, nearest ?? null, board);
+    track = updatePlayerTrack(track, nearest ?? null, board);
   }
-  return state;
+  return track;
 }
 
 describe('player tracker', () => {
@@ -48,50 +48,50 @@ describe('player tracker', () => {
   });
 
   it('moves the region onto a person whom it has found', () => {
-    const state = trackPeople([createPose(0.6)], 8);
+    const track = trackPeople([createPose(0.6)], 8);
 
-    expect(selectRegion(state).center.x).toBeCloseTo(0.6);
+    expect(selectRegion(track).center.x).toBeCloseTo(0.6);
   });
 
   it('keeps the player through a missed frame', () => {
     const tracking = trackPeople([createPose(0.5)], 3);
 
-    const state = trackPeople([], 1, tracking);
+    const track = trackPeople([], 1, tracking);
 
-    expect(state.pose?.player.head.x).toBe(0.5);
+    expect(track.pose?.player.head.x).toBe(0.5);
   });
 
   it('drops a player who has left the frame', () => {
     const tracking = trackPeople([createPose(0.5)], 3);
 
-    const state = trackPeople([], 5, tracking);
+    const track = trackPeople([], 5, tracking);
 
-    expect(state.pose).toBeNull();
+    expect(track.pose).toBeNull();
   });
 
   it('stays on an off-centre player when a clearer helper is at the edge', () => {
     const player = createPose(0.7, 0.6);
     const tracking = trackPeople([player], 3);
 
-    const state = trackPeople([player, createPose(0.15, 0.95)], 30, tracking);
+    const track = trackPeople([player, createPose(0.15, 0.95)], 30, tracking);
 
-    expect(state.pose?.player).toEqual(player.player);
+    expect(track.pose?.player).toEqual(player.player);
   });
 
   it('leaves a helper when the player enters the centre', () => {
     const helper = createPose(0.2, 0.95);
     const tracking = trackPeople([helper], 10);
 
-    const state = trackPeople([helper, createPose(0.55, 0.7)], 6, tracking);
+    const track = trackPeople([helper, createPose(0.55, 0.7)], 6, tracking);
 
-    expect(state.pose?.player.head.x).toBe(0.55);
+    expect(track.pose?.player.head.x).toBe(0.55);
   });
 
   it('never takes the person behind the book for the player', () => {
-    const board = decodeBoard(createBoardOutput());
+    const board = decodeBoard(createBoardOutput(), MIN_BOARD_SCORE);
 
-    const state = trackPeople([createPose(0.2)], 10, INITIAL_TRACKER_STATE, board);
+    const track = trackPeople([createPose(0.2)], 10, INITIAL_PLAYER_TRACK, board);
 
-    expect(state.pose).toBeNull();
+    expect(track.pose).toBeNull();
   });
 });

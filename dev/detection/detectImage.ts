@@ -1,7 +1,7 @@
 /** Runs the shipped models on a photo. Results are in pixels of the photo as displayed. */
 import sharp from 'sharp';
 import { INITIAL_TRACKER_STATE, type Point } from '../../src/detection';
-import { decodeBoard } from '../../src/detection/board';
+import { decodeBoard, MIN_BOARD_SCORE } from '../../src/detection/board';
 import { isSettled, SEED_REGIONS } from '../../src/detection/playerTracker';
 import { analyzeFrameAsync, type AsyncModelRunners } from './liteRtModels';
 import { mapToImage, resizeFrame } from './resizeFrame';
@@ -52,7 +52,8 @@ export async function detectBoard(
 ): Promise<PixelPoint[] | null> {
   const { frame, mapToPixels } = await readPhoto(source, 'portrait');
   const [output] = await runners.board([frame]);
-  return decodeBoard(new Float32Array(output!))?.corners.map(mapToPixels) ?? null;
+  const board = decodeBoard(new Float32Array(output!), MIN_BOARD_SCORE);
+  return board?.corners.map(mapToPixels) ?? null;
 }
 
 export async function detectPlayer(
@@ -64,14 +65,17 @@ export async function detectPlayer(
   const stillRunners = { ...runners, board: async () => boardOutputs };
   let state = INITIAL_TRACKER_STATE;
   let settledFrameCount = 0;
-  while (state.frameIndex < MAX_FRAME_COUNT && settledFrameCount < SETTLED_FRAME_COUNT) {
+  while (
+    state.player.frameIndex < MAX_FRAME_COUNT &&
+    settledFrameCount < SETTLED_FRAME_COUNT
+  ) {
     ({ state } = await analyzeFrameAsync(frame, stillRunners, state));
-    settledFrameCount = isSettled(state) ? settledFrameCount + 1 : 0;
-    if (state.pose === null && state.seedIndex >= SEED_REGIONS.length) {
+    settledFrameCount = isSettled(state.player) ? settledFrameCount + 1 : 0;
+    if (state.player.pose === null && state.player.seedIndex >= SEED_REGIONS.length) {
       return null;
     }
   }
-  const player = state.pose?.player;
+  const player = state.player.pose?.player;
   return player
     ? { head: mapToPixels(player.head), shoulders: player.shoulders.map(mapToPixels) }
     : null;

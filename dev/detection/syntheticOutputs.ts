@@ -23,13 +23,14 @@ const UPRIGHT_LANDMARKS: Landmarks = {
   bodyExtent: { x: 0.5, y: 0.125 },
 };
 
-/** By default a usable board that faces the camera; width and height are fractions. */
+/** By default a usable board that faces the camera; left, width and height are fractions. */
 export function createBoardOutput({
+  left = 0.125,
   width = 0.2,
   height = 0.16,
   ...overrides
 }: Partial<
-  BoardValues & { width: number; height: number }
+  BoardValues & Record<'left' | 'width' | 'height', number>
 > = {}): Float32Array<ArrayBuffer> {
   const values: BoardValues = {
     boardScore: 1,
@@ -39,7 +40,7 @@ export function createBoardOutput({
     brightness: 0.5,
     ...overrides,
   };
-  const [left, top, right, bottom] = [0.125, 0.25, 0.125 + width, 0.25 + height];
+  const [top, right, bottom] = [0.25, left + width, 0.25 + height];
   const output = new Float32Array(BOARD_OUTPUT.brightness + 1);
   output.set([left, top, right, top, right, bottom, left, bottom]);
   for (const [name, index] of Object.entries(BOARD_OUTPUT)) {

@@ -1,5 +1,5 @@
-import { type Board, FRAME_HEIGHT, FRAME_WIDTH, type Point } from '../detection';
-import { computeMidpoint, measureDistance } from '../detection/frame';
+import { FRAME_HEIGHT, FRAME_WIDTH, type Point } from '../detection';
+import { measureDistance } from '../detection/frame';
 
 export interface Size {
   width: number;
@@ -25,10 +25,6 @@ export function mapFrameToView(point: Point, view: Size): Point {
     x: view.width / 2 + (point.x - 0.5) * FRAME_WIDTH * scale,
     y: view.height / 2 + (point.y - 0.5) * FRAME_HEIGHT * scale,
   };
-}
-
-export function computeBoardCenter({ corners }: Board): Point {
-  return computeMidpoint(corners[0], corners[2]);
 }
 
 function interpolatePoint(from: Point, to: Point, weight: number): Point {

@@ -1,11 +1,11 @@
 import type { Point } from '../detection';
+import { computeBoardCenter } from '../detection/board';
 import { measureDistance } from '../detection/frame';
 import { clamp } from '../domain/clamp';
 import { MIN_PASS_DURATION_S } from '../domain/passQuality';
 import type { PassNumber, RecordedPass } from '../domain/scanSession';
 import type { CameraSample } from '../services/camera';
 import { measureRotationDeg } from './heading';
-import { computeBoardCenter } from './overlayGeometry';
 
 /** The arc spans 90°. It counts as complete slightly earlier, to allow for aim. */
 const ARC_LENGTH_DEG = 87;
@@ -64,7 +64,7 @@ export function updatePassProgress(
     progress.positionDeg + (progress.passNumber === 1 ? rotationDeg : -rotationDeg);
   const motion = [
     ...progress.motion,
-    { timestampS, positionDeg, boardCenter: board && computeBoardCenter(board) },
+    { timestampS, positionDeg, boardCenter: board && computeBoardCenter(board.corners) },
   ];
   const windowStartIndex = motion.findIndex(
     (sample) => sample.timestampS > timestampS - SPEED_WINDOW_S

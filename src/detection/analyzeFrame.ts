@@ -1,5 +1,11 @@
-import { type Board, BOARD_OUTPUT, decodeBoard } from './board';
-import { selectRegion, type TrackerState, updateTracker } from './playerTracker';
+import { type Board, BOARD_OUTPUT } from './board';
+import { type BoardTrack, trackBoard } from './boardTracker';
+import {
+  INITIAL_PLAYER_TRACK,
+  type PlayerTrack,
+  selectRegion,
+  updatePlayerTrack,
+} from './playerTracker';
 import { decodePose, encodeRegion, type Player } from './pose';
 
 export interface FrameAnalysis {
@@ -8,6 +14,17 @@ export interface FrameAnalysis {
   /** The frame's mean luma, in 0..1. */
   brightness: number;
 }
+
+/** What one frame hands to the next. Plain data, so it can cross worklet runtimes. */
+export interface TrackerState {
+  board: BoardTrack | null;
+  player: PlayerTrack;
+}
+
+export const INITIAL_TRACKER_STATE: TrackerState = {
+  board: null,
+  player: INITIAL_PLAYER_TRACK,
+};
 
 export interface AnalysisStep {
   analysis: FrameAnalysis;
@@ -26,7 +43,7 @@ export function createCropperInputs(
   state: TrackerState
 ): ArrayBuffer[] {
   'worklet';
-  return [frame, encodeRegion(selectRegion(state)).buffer as ArrayBuffer];
+  return [frame, encodeRegion(selectRegion(state.player)).buffer as ArrayBuffer];
 }
 
 /** Decodes one frame's model outputs. The result holds no reference to the buffers. */
@@ -37,16 +54,16 @@ export function decodeOutputs(
 ): AnalysisStep {
   'worklet';
   const boardOutput = new Float32Array(boardOutputs[0]!);
-  const board = decodeBoard(boardOutput);
-  const pose = decodePose(poseOutputs, selectRegion(state));
-  const nextState = updateTracker(state, pose, board);
+  const { board, track: boardTrack } = trackBoard(boardOutput, state.board);
+  const pose = decodePose(poseOutputs, selectRegion(state.player));
+  const playerTrack = updatePlayerTrack(state.player, pose, board);
   return {
     analysis: {
       board,
-      player: nextState.pose?.player ?? null,
+      player: playerTrack.pose?.player ?? null,
       brightness: boardOutput[BOARD_OUTPUT.brightness]!,
     },
-    state: nextState,
+    state: { board: boardTrack, player: playerTrack },
   };
 }
 

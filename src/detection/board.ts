@@ -25,7 +25,7 @@ export const BOARD_OUTPUT = {
 } as const;
 
 /** High, since a smaller ChArUco pattern can score 0.9 as a partly covered board. */
-const MIN_BOARD_SCORE = 0.98;
+export const MIN_BOARD_SCORE = 0.98;
 /** Above 0.5, since accepting a scan that the maker cannot use is the costlier error. */
 const MIN_USABLE_SCORE = 0.7;
 /** As a fraction of the board's width: more means that refinement did not converge. */
@@ -38,6 +38,20 @@ const MIN_BOARD_WIDTH = 150 / 1920;
 /** The cosine of 55°. */
 const MIN_FORESHORTENING = 0.57;
 
+export function computeBoardCenter(corners: Board['corners']): Point {
+  'worklet';
+  return computeMidpoint(corners[0], corners[2]);
+}
+
+export function measureBoardHeight(corners: Board['corners']): number {
+  'worklet';
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  return measureDistance(
+    computeMidpoint(topLeft, topRight),
+    computeMidpoint(bottomLeft, bottomRight)
+  );
+}
+
 function diagnoseIssue(corners: Board['corners'], output: Float32Array): BoardIssue {
   'worklet';
   const [topLeft, topRight, bottomRight, bottomLeft] = corners;
@@ -45,10 +59,7 @@ function diagnoseIssue(corners: Board['corners'], output: Float32Array): BoardIs
     computeMidpoint(topLeft, bottomLeft),
     computeMidpoint(topRight, bottomRight)
   );
-  const height = measureDistance(
-    computeMidpoint(topLeft, topRight),
-    computeMidpoint(bottomLeft, bottomRight)
-  );
+  const height = measureBoardHeight(corners);
   const facingWidth = Math.max(width, height / BOARD_ASPECT_RATIO);
   const foreshortening = Math.min(width, height / BOARD_ASPECT_RATIO) / facingWidth;
 
@@ -64,25 +75,26 @@ function diagnoseIssue(corners: Board['corners'], output: Float32Array): BoardIs
   return output[BOARD_OUTPUT.brightness]! < MIN_BRIGHTNESS ? 'too_dark' : 'blurred';
 }
 
-/** Decodes the board model's output; returns null when no board is in view. */
-export function decodeBoard(output: Float32Array): Board | null {
+/** Returns the model's best quad, whether or not it encloses a board. */
+export function readCorners(output: Float32Array): Board['corners'] {
   'worklet';
-  const isFound =
-    output[BOARD_OUTPUT.boardScore]! >= MIN_BOARD_SCORE &&
-    output[BOARD_OUTPUT.lastCorrection]! <= MAX_LAST_CORRECTION;
-  if (!isFound) {
-    return null;
-  }
   const readCorner = (index: number): Point => ({
     x: output[2 * index]!,
     y: output[2 * index + 1]!,
   });
-  const corners: Board['corners'] = [
-    readCorner(0),
-    readCorner(1),
-    readCorner(2),
-    readCorner(3),
-  ];
+  return [readCorner(0), readCorner(1), readCorner(2), readCorner(3)];
+}
+
+/** Decodes the board model's output; returns null when no board reaches minScore. */
+export function decodeBoard(output: Float32Array, minScore: number): Board | null {
+  'worklet';
+  const isFound =
+    output[BOARD_OUTPUT.boardScore]! >= minScore &&
+    output[BOARD_OUTPUT.lastCorrection]! <= MAX_LAST_CORRECTION;
+  if (!isFound) {
+    return null;
+  }
+  const corners = readCorners(output);
   const isUsable = output[BOARD_OUTPUT.usableScore]! >= MIN_USABLE_SCORE;
   return { corners, isUsable, issue: isUsable ? null : diagnoseIssue(corners, output) };
 }

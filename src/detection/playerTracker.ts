@@ -7,8 +7,7 @@ import type { Board } from './board';
 import { computeMidpoint } from './frame';
 import type { Pose, PoseRegion } from './pose';
 
-/** What one frame hands to the next. Plain data, so it can cross worklet runtimes. */
-export interface TrackerState {
+export interface PlayerTrack {
   pose: Pose | null;
   /** Consecutive failures to find pose again. */
   missCount: number;
@@ -16,7 +15,7 @@ export interface TrackerState {
   seedIndex: number;
 }
 
-export const INITIAL_TRACKER_STATE: TrackerState = {
+export const INITIAL_PLAYER_TRACK: PlayerTrack = {
   pose: null,
   missCount: 0,
   frameIndex: 0,
@@ -63,22 +62,22 @@ function isBookHolder(pose: Pose, board: Board | null): boolean {
 }
 
 /** Whether the tracked person is surely the player, so that no seed needs trying. */
-export function isSettled({ pose, missCount }: TrackerState): boolean {
+export function isSettled({ pose, missCount }: PlayerTrack): boolean {
   'worklet';
   return pose !== null && rankPose(pose, missCount) >= MIN_SETTLED_RANK;
 }
 
 /** Returns the pose to follow on the next frame, or null to try a seed. */
-function getFollowedPose(state: TrackerState): Pose | null {
+function getFollowedPose(track: PlayerTrack): Pose | null {
   'worklet';
-  return isSettled(state) || state.frameIndex % 2 === 1 ? state.pose : null;
+  return isSettled(track) || track.frameIndex % 2 === 1 ? track.pose : null;
 }
 
 /** Returns the region in which to run the pose model on the next frame. */
-export function selectRegion(state: TrackerState): PoseRegion {
+export function selectRegion(track: PlayerTrack): PoseRegion {
   'worklet';
   return (
-    getFollowedPose(state)?.region ?? SEED_REGIONS[state.seedIndex % SEED_REGIONS.length]!
+    getFollowedPose(track)?.region ?? SEED_REGIONS[track.seedIndex % SEED_REGIONS.length]!
   );
 }
 
@@ -89,35 +88,35 @@ function dampRegion(pose: Pose, previous: PoseRegion): Pose {
   return { ...pose, region: { center, size: (previous.size + pose.region.size) / 2 } };
 }
 
-/** Returns the next state, given what the pose model found in selectRegion(state). */
-export function updateTracker(
-  state: TrackerState,
+/** Returns the next track, given what the pose model found in selectRegion(track). */
+export function updatePlayerTrack(
+  track: PlayerTrack,
   foundPose: Pose | null,
   board: Board | null
-): TrackerState {
+): PlayerTrack {
   'worklet';
   const pose =
     foundPose && !isBookHolder(foundPose, board)
-      ? dampRegion(foundPose, selectRegion(state))
+      ? dampRegion(foundPose, selectRegion(track))
       : null;
-  const frameIndex = state.frameIndex + 1;
+  const frameIndex = track.frameIndex + 1;
 
-  if (getFollowedPose(state) === null) {
+  if (getFollowedPose(track) === null) {
     const isLikelier =
       pose !== null &&
-      (state.pose === null || rankPose(pose, 0) > rankPose(state.pose, state.missCount));
-    const searched = { ...state, frameIndex, seedIndex: state.seedIndex + 1 };
+      (track.pose === null || rankPose(pose, 0) > rankPose(track.pose, track.missCount));
+    const searched = { ...track, frameIndex, seedIndex: track.seedIndex + 1 };
     return isLikelier ? { ...searched, pose, missCount: 0 } : searched;
   }
   if (pose === null) {
-    const missCount = state.missCount + 1;
+    const missCount = track.missCount + 1;
     return {
-      ...state,
+      ...track,
       frameIndex,
       missCount,
-      pose: missCount > MAX_MISS_COUNT ? null : state.pose,
+      pose: missCount > MAX_MISS_COUNT ? null : track.pose,
     };
   }
-  const followed = { ...state, frameIndex, pose, missCount: 0 };
+  const followed = { ...track, frameIndex, pose, missCount: 0 };
   return isSettled(followed) ? { ...followed, seedIndex: 0 } : followed;
 }
