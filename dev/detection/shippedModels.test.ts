@@ -13,12 +13,19 @@ import { type ClipFrame, readClipFrames } from './readClipFrames';
 import { resizeFrame } from './resizeFrame';
 
 const CLIP_PATH = path.join(__dirname, '../samples/arc.mp4');
+const RETURN_CLIP_PATH = path.join(__dirname, '../samples/arc-back.mp4');
 // In the clip's first frame, from OpenCV's inner corners.
 const BOARD_CORNERS = [
   [254, 482],
   [424, 520],
   [428, 853],
   [265, 868],
+];
+
+// In the first frame of arc-back.mp4, at 60°: the mannequin's joints, (±185, -55, -10) mm.
+const SIDE_VIEW_SHOULDERS = [
+  [512, 999],
+  [781, 1085],
 ];
 
 let runners: AsyncModelRunners;
@@ -78,6 +85,15 @@ describe('along the arc', () => {
         y: expect.closeTo(0.34, 1),
       });
     }
+  });
+
+  it('keeps the shoulders apart at the end of the arc', async () => {
+    const [{ pixels, width, height }] = readClipFrames(RETURN_CLIP_PATH, 900);
+    const image = sharp(pixels, { raw: { width, height, channels: 3 } });
+
+    const player = await detectPlayer(await image.png().toBuffer(), runners);
+
+    expect(measureMaxError(player!.shoulders, SIDE_VIEW_SHOULDERS)).toBeLessThan(100);
   });
 });
 

@@ -1,10 +1,9 @@
 /** Model outputs built from a description, for tests and the JavaScript benchmark. */
 import type { Point } from '../../src/detection';
 import { BOARD_OUTPUT } from '../../src/detection/board';
+import { HEATMAP_SIZE, LANDMARK_COUNT } from '../../src/detection/heatmap';
 import {
-  HEATMAP_SIZE,
   LANDMARK,
-  LANDMARK_COUNT,
   POSE_INPUT_SIZE,
   POSE_OUTPUT,
   VALUES_PER_LANDMARK,

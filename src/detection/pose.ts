@@ -1,4 +1,3 @@
-import { clamp } from '../domain/clamp';
 import {
   computeMidpoint,
   FRAME_HEIGHT,
@@ -6,6 +5,7 @@ import {
   measureDistance,
   type Point,
 } from './frame';
+import { refineLandmark } from './heatmap';
 
 export interface Player {
   /** The midpoint of the ears. */
@@ -31,8 +31,6 @@ export interface Pose {
 
 export const POSE_INPUT_SIZE = 256;
 export const POSE_OUTPUT = { landmarks: 0, presence: 1, heatmap: 3 } as const;
-export const HEATMAP_SIZE = 64;
-export const LANDMARK_COUNT = 39;
 export const VALUES_PER_LANDMARK = 5;
 export const LANDMARK = {
   leftEar: 7,
@@ -45,8 +43,6 @@ export const LANDMARK = {
 
 const MIN_PRESENCE_SCORE = 0.5;
 const MIN_CONFIDENCE = 0.45;
-const MIN_REFINEMENT_CONFIDENCE = 0.5;
-const WINDOW_RADIUS = 3;
 /** The body's diameter plus the 25% margin with which the model was trained. */
 const REGION_SIZE_PER_BODY_RADIUS = 2.5;
 
@@ -55,52 +51,6 @@ export function encodeRegion({ center, size }: PoseRegion): Float32Array {
   'worklet';
   const width = (size * FRAME_HEIGHT) / FRAME_WIDTH;
   return new Float32Array([center.x - width / 2, center.y - size / 2, width, size]);
-}
-
-/**
- * Moves a regressed landmark to the centroid of its heatmap nearby, which is more exact.
- * The heatmap's peak also tells a person from an object better than the presence score.
- */
-function refineLandmark(
-  regressed: Point,
-  heatmap: Float32Array,
-  landmarkIndex: number
-): { point: Point; confidence: number } {
-  'worklet';
-  const [centerColumn, centerRow] = [regressed.x, regressed.y].map((fraction) =>
-    clamp(
-      Math.floor(fraction * HEATMAP_SIZE),
-      WINDOW_RADIUS,
-      HEATMAP_SIZE - 1 - WINDOW_RADIUS
-    )
-  ) as [number, number];
-  let confidence = 0;
-  let weightSum = 0;
-  let columnSum = 0;
-  let rowSum = 0;
-  for (let row = centerRow - WINDOW_RADIUS; row <= centerRow + WINDOW_RADIUS; row++) {
-    for (
-      let column = centerColumn - WINDOW_RADIUS;
-      column <= centerColumn + WINDOW_RADIUS;
-      column++
-    ) {
-      const logit =
-        heatmap[(row * HEATMAP_SIZE + column) * LANDMARK_COUNT + landmarkIndex]!;
-      const weight = 1 / (1 + Math.exp(-logit));
-      confidence = Math.max(confidence, weight);
-      weightSum += weight;
-      columnSum += weight * column;
-      rowSum += weight * row;
-    }
-  }
-  const centroid = {
-    x: columnSum / weightSum / HEATMAP_SIZE,
-    y: rowSum / weightSum / HEATMAP_SIZE,
-  };
-  return {
-    point: confidence >= MIN_REFINEMENT_CONFIDENCE ? centroid : regressed,
-    confidence,
-  };
 }
 
 /** Decodes the pose model's outputs for region; returns null when nobody is in it. */
