@@ -17,17 +17,21 @@ export interface RestPath {
   clearancePoints: Vector3[];
 }
 
-/** Returns the skin's height above `point` along `up`; null when none is within `reachMm`. */
+/** Returns the skin's height above `point` along `up`; null when none is within the range. */
 function measureSkinHeight(
   surface: Surface,
   point: Vector3,
   up: Vector3,
-  reachMm: number
+  minHeightMm: number,
+  maxHeightMm: number
 ): number | null {
-  const ray = new Ray(point.clone().addScaledVector(up, reachMm), up.clone().negate());
+  const ray = new Ray(
+    point.clone().addScaledVector(up, maxHeightMm),
+    up.clone().negate()
+  );
   return (
     surface
-      .castRay(ray, 2 * reachMm)
+      .castRay(ray, maxHeightMm - minHeightMm)
       ?.sub(point)
       .dot(up) ?? null
   );
@@ -47,7 +51,7 @@ function traceHalf(
   while (points.length < STEPS_PER_HALF) {
     up.crossVectors(heading, frame.widthAxis).multiplyScalar(direction);
     const ahead = point.clone().addScaledVector(heading, stepMm);
-    const heightMm = measureSkinHeight(surface, ahead, up, 2 * stepMm) ?? 0;
+    const heightMm = measureSkinHeight(surface, ahead, up, -2 * stepMm, 2 * stepMm) ?? 0;
     heading
       .addScaledVector(up, Math.max(heightMm / stepMm, -MAX_DESCENT_PER_STEP))
       .normalize();
@@ -100,9 +104,9 @@ export function traceRestPath(
   const liftsMm = skinPoints.slice(1, -1).map((point, index) => {
     const edgeHeightsMm = [-widthMm / 2, widthMm / 2].map((offsetMm) => {
       const edge = point.clone().addScaledVector(frame.widthAxis, offsetMm);
-      return measureSkinHeight(surface, edge, ups[index + 1]!, widthMm) ?? 0;
+      return measureSkinHeight(surface, edge, ups[index + 1]!, 0, widthMm) ?? 0;
     });
-    return Math.max(0, ...edgeHeightsMm);
+    return Math.max(...edgeHeightsMm);
   });
   // The tips have no width to measure, and take their neighbours' lift.
   const raisedPoints = skinPoints.map((point, index) =>

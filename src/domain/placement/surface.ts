@@ -6,13 +6,12 @@ import {
   type Ray,
   Vector3,
 } from 'three';
-import { CONTAINED, INTERSECTED, MeshBVH, NOT_INTERSECTED } from 'three-mesh-bvh';
+import { MeshBVH } from 'three-mesh-bvh';
+import { VertexIndex } from './vertexIndex';
 
 const NORMAL_RADIUS_MM = 20;
 /** Without a JIT, triangle tests dominate a ray cast, so leaves are smaller than the default. */
 const LEAF_TRIANGLE_COUNT = 3;
-/** From this depth, scanning a node's vertices is cheaper than descending further. */
-const VERTEX_SCAN_DEPTH = 9;
 
 /** Returns the indices of the triangles with a vertex inside `bounds`. */
 function selectTriangles(geometry: BufferGeometry, { min, max }: Box3): Uint32Array {
@@ -46,18 +45,22 @@ function selectTriangles(geometry: BufferGeometry, { min, max }: Box3): Uint32Ar
 /** Spatial queries on the part of a published mesh that lies inside `bounds`. */
 export class Surface {
   private readonly bvh: MeshBVH;
-  private readonly indices: Uint32Array;
+  private readonly vertexIndex: VertexIndex;
   private readonly positions: BufferAttribute;
   private readonly normals: BufferAttribute;
 
   constructor(geometry: BufferGeometry, bounds: Box3) {
     this.positions = geometry.getAttribute('position') as BufferAttribute;
     this.normals = geometry.getAttribute('normal') as BufferAttribute;
-    this.indices = selectTriangles(geometry, bounds);
+    const indices = selectTriangles(geometry, bounds);
+    this.vertexIndex = new VertexIndex(
+      this.positions,
+      Uint32Array.from(new Set(indices))
+    );
     this.bvh = new MeshBVH(
       new BufferGeometry()
         .setAttribute('position', this.positions)
-        .setIndex(new BufferAttribute(this.indices, 1)),
+        .setIndex(new BufferAttribute(indices, 1)),
       { targetLeafSize: LEAF_TRIANGLE_COUNT }
     );
   }
@@ -76,7 +79,10 @@ export class Surface {
 
   /** The normal N of docs/meshes.md, which the server computes in the same way. */
   measureNormal(point: Vector3): Vector3 {
-    const { vertices, nearestVertex } = this.findNearbyVertices(point);
+    const { vertices, nearestVertex } = this.vertexIndex.findNearby(
+      point,
+      NORMAL_RADIUS_MM
+    );
     const nearestNormal = new Vector3().fromBufferAttribute(this.normals, nearestVertex);
     const normals = this.normals.array;
     const sum = nearestNormal.clone();
@@ -91,47 +97,5 @@ export class Surface {
       }
     }
     return sum.normalize();
-  }
-
-  /** Finds the vertices within NORMAL_RADIUS_MM, and the nearest one at any distance. */
-  private findNearbyVertices(point: Vector3): {
-    vertices: Set<number>;
-    nearestVertex: number;
-  } {
-    const { indices } = this;
-    const { x: pointX, y: pointY, z: pointZ } = point;
-    const positions = this.positions.array;
-    const vertices = new Set<number>();
-    let nearestVertex = 0;
-    let nearestDistanceSquared = Infinity;
-
-    this.bvh.shapecast({
-      boundsTraverseOrder: (box) => box.distanceToPoint(point),
-      intersectsBounds(_box, _isLeaf, distanceMm = 0, depth) {
-        if (distanceMm > NORMAL_RADIUS_MM && distanceMm ** 2 > nearestDistanceSquared) {
-          return NOT_INTERSECTED;
-        }
-        return depth < VERTEX_SCAN_DEPTH ? INTERSECTED : CONTAINED;
-      },
-      intersectsRange(firstTriangle, triangleCount) {
-        const endOffset = (firstTriangle + triangleCount) * 3;
-        for (let offset = firstTriangle * 3; offset < endOffset; offset++) {
-          const vertex = indices[offset]!;
-          const x = positions[vertex * 3]! - pointX;
-          const y = positions[vertex * 3 + 1]! - pointY;
-          const z = positions[vertex * 3 + 2]! - pointZ;
-          const distanceSquared = x * x + y * y + z * z;
-          if (distanceSquared <= NORMAL_RADIUS_MM * NORMAL_RADIUS_MM) {
-            vertices.add(vertex);
-          }
-          if (distanceSquared < nearestDistanceSquared) {
-            nearestDistanceSquared = distanceSquared;
-            nearestVertex = vertex;
-          }
-        }
-        return false;
-      },
-    });
-    return { vertices, nearestVertex };
   }
 }
