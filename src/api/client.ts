@@ -26,7 +26,7 @@ export interface ApiClient {
    * Sends one call with the bearer token. Rejects with ApiError or ConnectionError.
    * A 401 also signs the app out.
    */
-  send<Data>(
+  sendRequest<Data>(
     call: ApiCall<Data>,
     options?: SendOptions
   ): Promise<{ data: Data; response: Response }>;
@@ -49,7 +49,7 @@ export function parseErrorBody(body: unknown): ErrorBody | null {
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const client = createClient<paths>({ baseUrl: options.baseUrl, fetch: options.fetch });
 
-  async function send<Data>(
+  async function sendRequest<Data>(
     call: ApiCall<Data>,
     { timeoutMs = REQUEST_TIMEOUT_MS, signal }: SendOptions = {}
   ): Promise<{ data: Data; response: Response }> {
@@ -87,5 +87,5 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return { data: data as Data, response };
   }
 
-  return { send };
+  return { sendRequest };
 }

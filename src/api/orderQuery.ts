@@ -24,7 +24,7 @@ export function createOrderQuery(
     queryKey: getOrderQueryKey(orderId),
     meta: PERSISTED_QUERY_META,
     queryFn: async () => {
-      const { data } = await api.send((client, init) =>
+      const { data } = await api.sendRequest((client, init) =>
         client.GET('/orders/{order_id}', {
           ...init,
           params: getOrderParams(orderId),

@@ -27,7 +27,7 @@ export function createModelQuery(
     queryKey: [...getOrderScopeKey(orderId), 'model'],
     queryFn: async () => {
       try {
-        const { data } = await api.send((client, init) =>
+        const { data } = await api.sendRequest((client, init) =>
           client.GET('/orders/{order_id}/model', {
             ...init,
             params: getOrderParams(orderId),
@@ -54,7 +54,7 @@ export async function downloadMesh(
   meshId: string,
   signal: AbortSignal
 ): Promise<ArrayBuffer> {
-  const { data } = await api.send(
+  const { data } = await api.sendRequest(
     (client, init) =>
       client.GET('/orders/{order_id}/model/{mesh_id}', {
         ...init,
@@ -69,7 +69,7 @@ export async function downloadMesh(
 /** Resolves to null when the order has no placement. */
 function fetchPlacement(api: ApiClient, orderId: string): Promise<Placement | null> {
   return api
-    .send((client, init) =>
+    .sendRequest((client, init) =>
       client.GET('/orders/{order_id}/placement', {
         ...init,
         params: getOrderParams(orderId),
@@ -99,7 +99,7 @@ export async function confirmPlacement(
   request: PlacementRequest
 ): Promise<Placement> {
   try {
-    const { data } = await api.send((client, init) =>
+    const { data } = await api.sendRequest((client, init) =>
       client.POST('/orders/{order_id}/placement', {
         ...init,
         params: getOrderParams(orderId),

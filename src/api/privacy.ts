@@ -10,7 +10,7 @@ const DELETION_POLL_INTERVAL_MS = 15_000;
 
 function fetchDeletion(api: ApiClient, orderId: string): Promise<DeletionRequest | null> {
   return api
-    .send((client, init) =>
+    .sendRequest((client, init) =>
       client.GET('/orders/{order_id}/deletion', {
         ...init,
         params: getOrderParams(orderId),
@@ -32,7 +32,7 @@ export function createStoredDataQuery(
     meta: PERSISTED_QUERY_META,
     queryFn: async () => {
       const [{ data }, deletion] = await Promise.all([
-        api.send((client, init) =>
+        api.sendRequest((client, init) =>
           client.GET('/orders/{order_id}/stored-items', {
             ...init,
             params: getOrderParams(orderId),
@@ -55,7 +55,7 @@ export async function requestDeletion(
   api: ApiClient,
   orderId: string
 ): Promise<DeletionRequest> {
-  const { data } = await api.send((client, init) =>
+  const { data } = await api.sendRequest((client, init) =>
     client.POST('/orders/{order_id}/deletion', {
       ...init,
       params: getOrderParams(orderId),
@@ -66,7 +66,7 @@ export async function requestDeletion(
 
 /** Frees the order's code for another device, and revokes this device's token. */
 export async function releaseDevice(api: ApiClient, orderId: string): Promise<void> {
-  await api.send((client, init) =>
+  await api.sendRequest((client, init) =>
     client.DELETE('/orders/{order_id}/device', {
       ...init,
       params: getOrderParams(orderId),

@@ -7,7 +7,7 @@ export async function redeemCode(
   api: ApiClient,
   body: Schemas['UnlockRequest']
 ): Promise<Schemas['UnlockResponse']> {
-  const { data } = await api.send((client, init) =>
+  const { data } = await api.sendRequest((client, init) =>
     client.POST('/unlock', { ...init, body })
   );
   return data;

@@ -25,7 +25,7 @@ export async function startUpload(
   signal: AbortSignal
 ): Promise<string> {
   const params = getOrderParams(orderId);
-  const { data } = await api.send(
+  const { data } = await api.sendRequest(
     (client, init) =>
       client.POST('/orders/{order_id}/uploads', { ...init, params, body }),
     { signal }
@@ -39,7 +39,7 @@ export async function fetchUploadOffset(
   path: UploadAddress,
   signal: AbortSignal
 ): Promise<number> {
-  const { response } = await api.send(
+  const { response } = await api.sendRequest(
     (client, init) => client.HEAD(UPLOAD_PATH, { ...init, params: { path } }),
     { signal }
   );
@@ -55,7 +55,7 @@ export async function fetchUploadState(
   path: UploadAddress,
   signal: AbortSignal
 ): Promise<Schemas['UploadState']> {
-  const { data } = await api.send(
+  const { data } = await api.sendRequest(
     (client, init) => client.GET(UPLOAD_PATH, { ...init, params: { path } }),
     { signal }
   );
@@ -70,7 +70,7 @@ function parseErrorText(text: string): ErrorBody | null {
   }
 }
 
-/** Appends a byte range without reading it into JavaScript. Rejects as `api.send` does. */
+/** Appends a byte range without reading it into JavaScript. Rejects as `api.sendRequest` does. */
 export async function appendChunk(
   { auth, services }: Pick<Runtime, 'auth' | 'services'>,
   { order_id, remote_file_id }: UploadAddress,
