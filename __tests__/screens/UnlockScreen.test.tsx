@@ -92,6 +92,23 @@ describe('the field', () => {
     expect(screen.getByText('4 of 12')).toBeOnTheScreen();
   });
 
+  test('a code pasted over its own typed start is kept whole', () => {
+    enterCode('K7');
+
+    enterCode('K7MQ-4XWD-9RTB');
+
+    expect(screen.getByLabelText('Order code')).toHaveDisplayValue(VALID_CODE);
+  });
+
+  test('a failed paste does not hide a later refusal', async () => {
+    enterCode('K7MQ4XWD9RTC');
+    await pressButton('Paste');
+
+    await pressButton('Continue');
+
+    expect(screen.getByText('Code not recognised')).toBeOnTheScreen();
+  });
+
   test('help for a lost code opens', async () => {
     await pressButton('Can’t find your code?');
 

@@ -16,6 +16,7 @@ export interface CodeInput extends ParsedCode {
   pasteProblem: PasteProblem | null;
   changeText(text: string): void;
   pasteFromClipboard(): Promise<void>;
+  clearPasteProblem(): void;
   clear(): void;
 }
 
@@ -48,7 +49,8 @@ export function useCodeInput(): CodeInput {
       lengthChange === -1 && normaliseCode(nextText) === normaliseCode(text);
 
     if (lengthChange >= MIN_PASTE_LENGTH) {
-      applyPaste(nextText.startsWith(text) ? nextText.slice(text.length) : nextText);
+      const isAppended = nextText.startsWith(text) && !parseCode(nextText).code;
+      applyPaste(isAppended ? nextText.slice(text.length) : nextText);
     } else if (isSeparatorDeleted) {
       // Separators are not drawn, so Backspace takes the last visible character with it.
       replaceText(parsedCode.characters.slice(0, -1).join(''));
@@ -64,6 +66,7 @@ export function useCodeInput(): CodeInput {
     changeText,
     pasteFromClipboard: () =>
       readClipboard().then(applyPaste, () => setPasteProblem('unreadable')),
+    clearPasteProblem: () => setPasteProblem(null),
     clear: () => replaceText(''),
   };
 }

@@ -68,6 +68,12 @@ export function UnlockScreen(): ReactElement {
   const isRetry = failure !== null && RETRYABLE_FAILURES.includes(failure.kind);
   const isSupportOffered = failure !== null && failure.kind !== 'offline';
 
+  function handleSubmit(): void {
+    // An earlier paste's notice would hide the server's answer.
+    input.clearPasteProblem();
+    submitCode();
+  }
+
   /** Brings the field and the notice below it into view when space is short. */
   function revealField(): void {
     if (notice || isKeyboardVisible) {
@@ -85,7 +91,7 @@ export function UnlockScreen(): ReactElement {
             label={isRetry ? 'Retry' : 'Continue'}
             isDisabled={!input.code || !isOnline}
             isBusy={isSubmitting}
-            onPress={submitCode}
+            onPress={handleSubmit}
           />
           {isSupportOffered && <ContactSupportButton topic="Unlocking my order" />}
           {!isSupportOffered && !isKeyboardVisible && (
@@ -111,7 +117,7 @@ export function UnlockScreen(): ReactElement {
           input={input}
           hasError={notice?.tone === 'danger'}
           isReadOnly={isSubmitting}
-          onSubmit={submitCode}
+          onSubmit={handleSubmit}
         />
       </View>
       <CodeToolbar input={input} isDisabled={isSubmitting} />
