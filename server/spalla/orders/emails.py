@@ -6,6 +6,7 @@ from spalla.context import AppContext
 from spalla.mail.mailer import EmailStatus, MailError
 from spalla.mail.rendering import EmailContent, render_email
 from spalla.orders.models import Order
+from spalla.orders.status import OrderStatus
 from spalla.unlock.codes import format_code
 
 logger = logging.getLogger(__name__)
@@ -19,7 +20,14 @@ _PLACEMENT_STEPS = (
 )
 
 
-def send_order_email(context: AppContext, order: Order, code: str) -> EmailStatus:
+def send_code_email(context: AppContext, order: Order, code: str) -> EmailStatus:
+    """A player who never unlocked the app may not have received the first email's instructions."""
+    has_unlocked = OrderStatus.UNLOCKED in order.status_dates
+    send_email = _send_new_code_email if has_unlocked else _send_order_email
+    return send_email(context, order, code)
+
+
+def _send_order_email(context: AppContext, order: Order, code: str) -> EmailStatus:
     content = EmailContent(
         subject="Your Spalla unlock code",
         heading="Let’s measure your shoulder",
@@ -38,7 +46,7 @@ def send_order_email(context: AppContext, order: Order, code: str) -> EmailStatu
     return _send_email(context, order, content)
 
 
-def send_new_code_email(context: AppContext, order: Order, code: str) -> EmailStatus:
+def _send_new_code_email(context: AppContext, order: Order, code: str) -> EmailStatus:
     content = EmailContent(
         subject="Your new Spalla unlock code",
         heading="Here is your new code",
@@ -58,7 +66,7 @@ def send_rescan_email(context: AppContext, order: Order) -> EmailStatus:
         quotation=order.rescan_reason,
         steps=(
             "Open the Spalla app. You do not need a new code.",
-            "Record both passes again and send them.",
+            "Follow its steps to send a new scan.",
         ),
         note="The new scan replaces any earlier one.",
     )

@@ -3,6 +3,7 @@
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from spalla.clock import get_current_time
@@ -14,6 +15,7 @@ from spalla.orders.models import Order
 from spalla.orders.schemas import RescanRequest, RescanResult, StaffOrder, StatusUpdate
 from spalla.orders.service import change_status, lock_order, record_status_date, require_active
 from spalla.orders.status import OrderStatus
+from spalla.placement.models import Placement
 
 # Local dates run up to 14 hours ahead of UTC.
 MAX_UTC_OFFSET = timedelta(hours=14)
@@ -26,6 +28,8 @@ def start_processing(context: AppContext, order_id: UUID) -> StaffOrder:
     with context.begin() as session:
         order = lock_order(session, order_id)
         require_active(order)
+        if order.status is OrderStatus.UNLOCKED and order.stored_session_id is not None:
+            _withdraw_rescan_request(order)
         if order.status is not OrderStatus.PROCESSING:
             change_status(order, OrderStatus.PROCESSING)
     return StaffOrder.model_validate(order)
@@ -37,9 +41,7 @@ def request_rescan(context: AppContext, order_id: UUID, request: RescanRequest) 
         order = lock_order(session, order_id)
         require_active(order)
         if order.status is OrderStatus.PLACEMENT_CONFIRMED:
-            _require_expired_mesh(session, order)
-            # The videos were deleted with the mesh, so the new scan starts a new retention period.
-            order.scanned_at = None
+            _discard_expired_placement(session, order)
         is_repeat = order.status is OrderStatus.UNLOCKED and order.rescan_reason is not None
         if order.status.is_at_least(OrderStatus.UPLOADED):
             change_status(order, OrderStatus.UNLOCKED)
@@ -60,6 +62,8 @@ def update_status(context: AppContext, order_id: UUID, update: StatusUpdate) -> 
         order = lock_order(session, order_id)
         require_active(order)
         reached_at = _resolve_time(order, update.reached_at) if update.reached_at else None
+        if reached_at and status is OrderStatus.DELIVERED:
+            _require_shipped_by(order, reached_at.date())
         if not order.status.is_at_least(status):
             change_status(order, status, reached_at)
         elif reached_at:
@@ -73,7 +77,12 @@ def update_status(context: AppContext, order_id: UUID, update: StatusUpdate) -> 
     return StaffOrder.model_validate(order)
 
 
-def _require_expired_mesh(session: Session, order: Order) -> None:
+def _withdraw_rescan_request(order: Order) -> None:
+    for status in (OrderStatus.SCANNED, OrderStatus.UPLOADED):
+        change_status(order, status, order.scanned_at)
+
+
+def _discard_expired_placement(session: Session, order: Order) -> None:
     """A confirmed placement cannot be reopened without its mesh, so only a new scan helps."""
     mesh = session.get(Mesh, order.id)
     if mesh is None or mesh.deleted_at is None:
@@ -81,6 +90,9 @@ def _require_expired_mesh(session: Session, order: Order) -> None:
             ErrorCode.INVALID_STATUS,
             f"Order {order.id} has a confirmed placement. Reopen it before requesting a re-scan.",
         )
+    session.execute(delete(Placement).filter_by(order_id=order.id))
+    # The videos were deleted with the mesh, so the new scan starts a new retention period.
+    order.scanned_at = None
 
 
 def _resolve_time(order: Order, reached_at: datetime | date) -> datetime:
@@ -94,3 +106,16 @@ def _resolve_time(order: Order, reached_at: datetime | date) -> datetime:
     if isinstance(reached_at, datetime):
         return reached_at.astimezone(UTC)
     return datetime.combine(day, DEFAULT_TIME_OF_DAY)
+
+
+def _require_shipped_by(order: Order, delivery_day: date) -> None:
+    """A mistyped delivery date more than 90 days ago would delete the videos at once."""
+    if OrderStatus.SHIPPED not in order.status_dates:
+        return
+    shipped_at = datetime.fromisoformat(order.status_dates[OrderStatus.SHIPPED])
+    if delivery_day < (shipped_at - MAX_UTC_OFFSET).date():
+        raise DomainError(
+            ErrorCode.INVALID_REQUEST,
+            f"The date {delivery_day} is before shipping on {shipped_at.date()}. "
+            "If the shipping date is wrong, correct it first.",
+        )

@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from spalla.context import AppContext
 from spalla.errors import DomainError, ErrorCode
-from spalla.orders.emails import send_order_email
+from spalla.orders.emails import send_code_email
 from spalla.orders.models import Order
 from spalla.orders.schemas import (
     CorrectedOrder,
@@ -42,7 +42,7 @@ def create_order(context: AppContext, creation: OrderCreation) -> IssuedCode:
             ErrorCode.ALREADY_EXISTS,
             f"An order with orderReference {creation.order_reference!r} already exists.",
         ) from error
-    email_status = send_order_email(context, order, code)
+    email_status = send_code_email(context, order, code)
     return IssuedCode(order=StaffOrder.model_validate(order), code=code, email_status=email_status)
 
 
@@ -52,10 +52,10 @@ def read_order(context: AppContext, order_id: UUID) -> StaffOrder:
 
 
 def list_orders(context: AppContext, order_filter: OrderFilter) -> list[StaffOrder]:
-    """Return the matching orders, newest first."""
+    """Return the matching orders, newest first. A cancelled order matches no status."""
     query = select(Order).order_by(Order.created_at.desc(), Order.id)
     if order_filter.status:
-        query = query.where(Order.status == order_filter.status)
+        query = query.where(Order.status == order_filter.status, Order.cancelled_at.is_(None))
     if order_filter.search:
         query = query.where(
             or_(
@@ -84,7 +84,7 @@ def correct_order(
         if correction.email and correction.email != order.email:
             order.email = correction.email
             code = replace_code(context.settings, order)
-    email_status = send_order_email(context, order, code) if code else None
+    email_status = send_code_email(context, order, code) if code else None
     return CorrectedOrder(
         order=StaffOrder.model_validate(order), code=code, email_status=email_status
     )

@@ -55,6 +55,7 @@ def load_staff_placement(context: AppContext, order_id: UUID) -> schemas.StaffPl
     from spalla.placement.geometry import build_rest_frame, transform_frame
 
     with context.begin() as session:
+        require_active(get_order(session, order_id))
         row, mesh = _require_placement(session, order_id)
     placement = schemas.Placement.model_validate(row)
     frame = build_rest_frame(placement, row.surface_normal)

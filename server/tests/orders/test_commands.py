@@ -60,6 +60,20 @@ def test_list_orders_filters_by_status(run_cli, create_order):
     assert [order["id"] for order in output] == [str(uploaded.id)]
 
 
+def test_status_filter_omits_cancelled_orders(run_cli, create_order):
+    create_order(status="placement_confirmed", cancelled_at=datetime(2027, 1, 1, tzinfo=UTC))
+
+    assert json.loads(run_cli("list-orders", "--status=placement_confirmed").stdout) == []
+
+
+def test_corrected_address_of_an_unlocked_order_gets_no_instructions(run_cli, create_order, mailer):
+    order = create_order(status="printing", status_dates={"unlocked": "2027-01-01T12:00:00Z"})
+
+    run_cli("correct-order", order.id, "--email=new@example.com")
+
+    assert mailer.messages[-1].subject == "Your new Spalla unlock code"
+
+
 def test_correct_order_changes_the_size(run_cli, create_order, reload_order):
     order = create_order()
 

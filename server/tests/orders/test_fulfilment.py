@@ -46,6 +46,14 @@ class TestProcessing:
 
         assert get_error(response) == (409, "invalid_status")
 
+    def test_rescan_request_is_withdrawn(self, create_scanned_order, post_action):
+        order = create_scanned_order("uploaded")
+        post_action(order, "rescan", reason="Wrong order.")
+
+        body = post_action(order, "processing").json()
+
+        assert (body["status"], body["rescanReason"]) == ("processing", None)
+
 
 class TestRescan:
     @pytest.mark.parametrize("status", ["uploaded", "processing", "ready_to_place"])
@@ -156,6 +164,14 @@ class TestLaterStatuses:
         response = post_action(order, "status", status="delivered")
 
         assert response.json()["videoDeleteBy"] == "2027-05-30"
+
+    def test_delivery_before_shipping_is_refused(self, create_scanned_order, post_action):
+        order = create_scanned_order("printing")
+        post_action(order, "status", status="shipped", reachedAt="2027-03-05")
+
+        response = post_action(order, "status", status="delivered", reachedAt="2027-02-05")
+
+        assert "before shipping on 2027-03-05" in response.json()["message"]
 
     def test_today_at_utc_plus_14_is_accepted(self, create_scanned_order, post_action):
         order = create_scanned_order("shipped")

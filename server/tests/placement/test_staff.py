@@ -40,6 +40,24 @@ def test_placement_stays_readable_after_the_mesh_is_deleted(
     assert result["frameInMesh"]["surfaceNormal"][2] > 0.7
 
 
+def test_cancelled_order_has_no_placement_to_build(confirm_placement, order, run_cli):
+    confirm_placement()
+    run_cli("cancel-order", order.id, "--yes")
+
+    assert "is cancelled" in run_cli("show-placement", order.id).stderr
+
+
+def test_rescan_after_the_mesh_has_expired_discards_the_placement(
+    context, confirm_placement, order, run_cli, read_placement
+):
+    confirm_placement()
+    discard_mesh(context, order)
+
+    run_cli("request-rescan", order.id, "--reason=Your scan has expired.")
+
+    assert get_error(read_placement()) == (404, "not_found")
+
+
 def test_reopening_unlocks_the_last_choice_and_emails_the_player(
     confirm_placement, run_cli, read_placement, order, reload_order, mailer
 ):
