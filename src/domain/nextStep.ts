@@ -20,30 +20,34 @@ export interface OrderProgress {
   isBoardPrepared: boolean;
 }
 
+/** After this, the clothes, the room and the consent are no longer those of the first pass. */
+const MAX_RESUME_AGE_MS = 12 * 60 * 60 * 1000;
+
 /** True when a new scan would replace one that is on the server or on this phone. */
 export function hasScanToReplace({ order, session }: OrderProgress): boolean {
   return order.status === 'uploaded' || hasRecordedPasses(session);
 }
 
-function getSessionStep(session: ScanSession): NextStep | null {
+function getSessionStep(session: ScanSession, nowMs: number): NextStep | null {
   if (session.isSubmitted) {
     return 'follow_upload';
   }
   if (getMissingPassNumber(session) === null) {
     return 'send_scan';
   }
-  return hasRecordedPasses(session) ? 'resume_scan' : null;
+  const isRecent = nowMs - Date.parse(session.createdAt) < MAX_RESUME_AGE_MS;
+  return isRecent && hasRecordedPasses(session) ? 'resume_scan' : null;
 }
 
-export function getNextStep({
-  order,
-  session,
-  isBoardPrepared,
-}: OrderProgress): NextStep {
+export function getNextStep(
+  { order, session, isBoardPrepared }: OrderProgress,
+  nowMs: number
+): NextStep {
   if (order.cancelledAt) {
     return 'contact_support';
   }
-  const sessionStep = session && isScanAllowed(order) ? getSessionStep(session) : null;
+  const sessionStep =
+    session && isScanAllowed(order) ? getSessionStep(session, nowMs) : null;
   if (sessionStep) {
     return sessionStep;
   }

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { getOrderScopeKey } from '../api/orderQuery';
+import { getOrderQueryKey, getOrderScopeKey } from '../api/orderQuery';
 import {
   confirmPlacement,
   createPlacementQuery,
@@ -7,6 +7,7 @@ import {
   type PlacementRequest,
 } from '../api/placement';
 import { showToast } from '../components/ui';
+import type { Order } from '../domain/order';
 import { isSamePose } from '../domain/placement/pose';
 import { draftConfirmed } from '../store/placementDraftsSlice';
 import { useOrderId } from './useOrder';
@@ -24,6 +25,10 @@ export function useConfirmPlacement(): UseMutationResult<
     mutationFn: (request) => confirmPlacement(api, orderId, request),
     onSuccess(placement, request) {
       queryClient.setQueryData(createPlacementQuery(api, orderId).queryKey, placement);
+      queryClient.setQueryData<Order>(
+        getOrderQueryKey(orderId),
+        (order) => order && { ...order, placementLocked: true }
+      );
       store.dispatch(draftConfirmed({ orderId }));
       if (isSamePose(placement, request)) {
         services.playHaptic('success');

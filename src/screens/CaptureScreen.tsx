@@ -2,15 +2,18 @@ import { type ReactElement, useEffect } from 'react';
 import { CameraBlockedView } from '../components/capture/CameraBlockedView';
 import { CameraLoadingView } from '../components/capture/CameraLoadingView';
 import { LiveCapture } from '../components/capture/LiveCapture';
+import { ScanClosedView } from '../components/ScanClosedView';
+import { isScanAllowed } from '../domain/order';
 import { getMissingPassNumber, hasRecordedPasses } from '../domain/scanSession';
 import { useCameraAccess } from '../hooks/useCameraAccess';
-import { useScanSession } from '../hooks/useOrder';
+import { useOrder, useScanSession } from '../hooks/useOrder';
 import type { ScreenProps } from '../navigation/routes';
 
 /** Records whichever passes the session lacks, then opens Review. */
 export function CaptureScreen({
   navigation,
 }: ScreenProps<'Capture'>): ReactElement | null {
+  const { data: order } = useOrder();
   const session = useScanSession();
   const { state, requestPermission, reportError, retry } = useCameraAccess();
   const hasSession = session !== undefined;
@@ -26,6 +29,9 @@ export function CaptureScreen({
 
   if (!session || passNumber === null) {
     return null;
+  }
+  if (order && !isScanAllowed(order)) {
+    return <ScanClosedView order={order} onBack={navigation.popToTop} />;
   }
 
   // The earlier steps would start a new session, so a saved pass skips them on the way out.

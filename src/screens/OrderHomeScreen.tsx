@@ -54,12 +54,21 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
   }
 
   const progress = { order, session, isBoardPrepared };
-  const nextStep = getNextStep(progress);
+  const nextStep = getNextStep(progress, Date.now());
   const isRescan = hasScanToReplace(progress);
 
   function openRoute(route: RouteName): void {
     setIsScanAgainVisible(false);
     navigation.navigate(route);
+  }
+
+  /** Asks first when a new scan would replace another. */
+  function requestRoute(route: RouteName): void {
+    if (route === 'ScanSubject' && isRescan) {
+      setIsScanAgainVisible(true);
+    } else {
+      openRoute(route);
+    }
   }
 
   async function checkForUpdates(): Promise<void> {
@@ -80,7 +89,7 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
           nextStep={nextStep}
           isChecking={isChecking}
           onCheckForUpdates={checkForUpdates}
-          onNavigate={openRoute}
+          onNavigate={requestRoute}
         />
       }
     >
@@ -96,11 +105,7 @@ export function OrderHomeScreen({ navigation }: ScreenProps<'OrderHome'>): React
       <OrderSummaryCard order={order} nextStep={nextStep} />
       <UploadProgressCard onPress={() => openRoute('Upload')} />
       {!order.cancelledAt && <OrderTimeline order={order} />}
-      <OrderLinks
-        progress={progress}
-        onNavigate={openRoute}
-        onScan={() => (isRescan ? setIsScanAgainVisible(true) : openRoute('ScanSubject'))}
-      />
+      <OrderLinks progress={progress} onNavigate={requestRoute} />
       {nextStep !== 'contact_support' && <ContactSupportButton topic="A question" />}
       <ScanAgainDialog
         isVisible={isScanAgainVisible}

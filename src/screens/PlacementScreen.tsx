@@ -1,5 +1,5 @@
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { ConfirmedPlacementView } from '../components/placement/ConfirmedPlacementView';
 import { PlacementEditor } from '../components/placement/PlacementEditor';
@@ -10,7 +10,7 @@ import { LoadingShape, MissingShape } from '../components/placement/ShapePlaceho
 import { ShapeProblemView } from '../components/placement/ShapeProblemView';
 import { ViewControl } from '../components/placement/ViewControl';
 import { Screen, Skeleton } from '../components/ui';
-import type { Order } from '../domain/order';
+import { isScanAllowed, type Order } from '../domain/order';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useOrder } from '../hooks/useOrder';
 import { usePlacementState } from '../hooks/usePlacementState';
@@ -26,7 +26,9 @@ function OrderPlacement({ order, onBack }: OrderPlacementProps): ReactElement {
   const { crashReporter } = useServices();
   const { shape, placement, isFetching, refetch } = usePlacementState(order);
   const isOnline = useIsOnline();
-  const confirmed = placement?.confirmedAt && !order.cancelledAt ? placement : null;
+  // The cached placement may predate a reopening, so the order decides.
+  const isLocked = order.placementLocked && !order.cancelledAt;
+  const confirmed = isLocked && placement?.confirmedAt ? placement : null;
 
   function renderProblem(problem: ShapeProblem, onRetry: () => void): ReactElement {
     return confirmed ? (
@@ -104,5 +106,14 @@ export function PlacementScreen({
 }: ScreenProps<'Placement'>): ReactElement | null {
   // Order Home links here only once it has the order. It is undefined again on sign-out.
   const { data: order } = useOrder();
+  const needsNewScan = order !== undefined && isScanAllowed(order);
+
+  // Order Home gives the reason and the next step.
+  useEffect(() => {
+    if (needsNewScan) {
+      navigation.popToTop();
+    }
+  }, [navigation, needsNewScan]);
+
   return order ? <OrderPlacement order={order} onBack={navigation.goBack} /> : null;
 }

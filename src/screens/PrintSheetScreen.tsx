@@ -3,6 +3,7 @@ import { BoardChecklist } from '../components/prepare/BoardChecklist';
 import { SheetCard } from '../components/prepare/SheetCard';
 import { Button, Checkbox, ListCard, Screen, Text } from '../components/ui';
 import { getNextStep } from '../domain/nextStep';
+import { hasRecordedPasses } from '../domain/scanSession';
 import { useOrder, useOrderId, useScanSession } from '../hooks/useOrder';
 import type { ScreenProps } from '../navigation/routes';
 import { useServices } from '../services';
@@ -23,7 +24,8 @@ export function PrintSheetScreen({
   // A re-scan replaces an existing scan, so it starts from Order Home, which asks first.
   const isScanNext =
     order !== undefined &&
-    getNextStep({ order, session, isBoardPrepared: true }) === 'start_scan';
+    !hasRecordedPasses(session) &&
+    getNextStep({ order, session, isBoardPrepared: true }, Date.now()) === 'start_scan';
 
   function setBoardPrepared(isPrepared: boolean): void {
     playHaptic('selection');

@@ -1,14 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { ContactSupportButton } from '../components/ContactSupportButton';
-import { StatusIllustration } from '../components/illustrations/StatusIllustration';
 import { PassResults, PassTiles } from '../components/review/PassResults';
 import { getIssueNotices, reviewPasses } from '../components/review/passReview';
 import { RetakeSheet } from '../components/review/RetakeSheet';
 import { ReviewActions } from '../components/review/ReviewActions';
-import { Notice, Screen, StateView } from '../components/ui';
+import { ScanClosedView } from '../components/ScanClosedView';
+import { Notice, Screen } from '../components/ui';
 import { isScanAllowed } from '../domain/order';
 import { PASS_NUMBERS, type PassNumber } from '../domain/scanSession';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -57,22 +56,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
     return <Screen {...screenProps}>{null}</Screen>;
   }
   if (order && !isScanAllowed(order)) {
-    return (
-      <Screen
-        onBack={navigation.goBack}
-        footer={<ContactSupportButton topic="My new scan" variant="primary" />}
-      >
-        <StateView
-          illustration={<StatusIllustration icon={CircleAlert} tone="accent" />}
-          title="This scan can’t be sent"
-          message={
-            order.cancelledAt
-              ? 'This order was cancelled.'
-              : 'We have already started work from your earlier scan.'
-          }
-        />
-      </Screen>
-    );
+    return <ScanClosedView order={order} onBack={navigation.goBack} />;
   }
 
   return (

@@ -5,9 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { ConsentSheet } from '../components/prepare/ConsentSheet';
 import { RadioRow } from '../components/prepare/RadioRow';
 import { PrivacyPromises } from '../components/PrivacyPromises';
+import { ScanClosedView } from '../components/ScanClosedView';
 import { Button, ListCard, Screen, showToast, Text } from '../components/ui';
+import { isScanAllowed } from '../domain/order';
 import type { ScanSubject } from '../domain/scanSession';
-import { useOrderId } from '../hooks/useOrder';
+import { useOrder, useOrderId } from '../hooks/useOrder';
 import type { ScreenProps } from '../navigation/routes';
 import { useServices } from '../services';
 import { useAppDispatch } from '../store/hooks';
@@ -19,6 +21,7 @@ export function ScanSubjectScreen({
   const { crashReporter } = useServices();
   const dispatch = useAppDispatch();
   const orderId = useOrderId();
+  const { data: order } = useOrder();
   const [choice, setChoice] = useState<'self' | 'other' | null>(null);
   const [isConsentVisible, setIsConsentVisible] = useState(false);
 
@@ -39,6 +42,10 @@ export function ScanSubjectScreen({
   function askForConsent(): void {
     setChoice('other');
     setIsConsentVisible(true);
+  }
+
+  if (order && !isScanAllowed(order)) {
+    return <ScanClosedView order={order} onBack={navigation.popToTop} />;
   }
 
   return (

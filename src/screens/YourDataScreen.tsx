@@ -1,5 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { DeleteRecordingsRow } from '../components/privacy/DeleteRecordingsRow';
 import { DeleteVideosRow } from '../components/privacy/DeleteVideosRow';
 import { RemoveOrderRow } from '../components/privacy/RemoveOrderRow';
 import { StoredDataSummary } from '../components/privacy/StoredDataSummary';
@@ -7,6 +8,7 @@ import { StoredItemList } from '../components/privacy/StoredItemList';
 import { PrivacyPromises } from '../components/PrivacyPromises';
 import { LoadFailureView, StaleDataNotice } from '../components/RequestFailure';
 import { Button, ListCard, Screen, Skeleton } from '../components/ui';
+import { useScanSession } from '../hooks/useOrder';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useLocalRecordings, useStoredData } from '../hooks/useStoredData';
 import type { ScreenProps } from '../navigation/routes';
@@ -15,6 +17,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
   const scrollViewRef = useRef<ScrollView>(null);
   const { data, isError, refetch } = useStoredData();
   const localRecordings = useLocalRecordings();
+  const session = useScanSession();
   const refresh = usePullToRefresh(refetch);
   const hasRecordings = localRecordings.fileCount > 0;
   const hasLoadFailed = !data && isError;
@@ -49,6 +52,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
             onRequested={() => scrollViewRef.current?.scrollTo({ y: 0, animated: false })}
           />
         )}
+        {hasRecordings && !session?.isSubmitted && <DeleteRecordingsRow />}
         <RemoveOrderRow hasRecordings={hasRecordings} />
       </ListCard>
       <PrivacyPromises />

@@ -84,14 +84,9 @@ function LinkRow({
 interface OrderLinksProps {
   progress: OrderProgress;
   onNavigate(route: RouteName): void;
-  onScan(): void;
 }
 
-export function OrderLinks({
-  progress,
-  onNavigate,
-  onScan,
-}: OrderLinksProps): ReactElement {
+export function OrderLinks({ progress, onNavigate }: OrderLinksProps): ReactElement {
   return (
     <ListCard>
       <LinkRow
@@ -99,7 +94,11 @@ export function OrderLinks({
         icon={Printer}
         onPress={() => onNavigate('PrintSheet')}
       />
-      <LinkRow link={getScanLink(progress)} icon={Video} onPress={onScan} />
+      <LinkRow
+        link={getScanLink(progress)}
+        icon={Video}
+        onPress={() => onNavigate('ScanSubject')}
+      />
       <LinkRow
         link={getPlacementLink(progress.order)}
         icon={Rotate3d}
