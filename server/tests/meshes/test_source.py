@@ -1,4 +1,6 @@
 import codecs
+import json
+import struct
 
 import numpy as np
 import pytest
@@ -42,6 +44,9 @@ def load_content(tmp_path):
         ("scan.ply", SQUARE_PLY),
         ("scan.ply", SQUARE_PLY.replace(b"1.0\n", b"1.0\ncomment TextureFile M\xfcller.jpg\n")),
         ("scan.ply", SQUARE_PLY.replace(b"\n", b"\r\n")),
+        ("scan.ply", SQUARE_PLY.replace(b"\n", b"\r")),
+        ("scan.ply", SQUARE_PLY.replace(b"\n", b"\n\n")),
+        ("scan.ply", SQUARE_PLY.replace(b"1.0\n", b"1.0\nobj_info M\xfcller\n")),
     ],
 )
 def test_reads_files_as_tools_save_them(load_content, file_name, content):
@@ -79,14 +84,52 @@ def test_drops_triangles_with_non_finite_vertices(load_content):
         ("scan.glb", scans.MANNEQUIN_PATH.read_bytes()[:5000], "not a readable GLB file"),
         ("scan.ply", SQUARE_PLY.replace(b"3 0 2 3", b"3 0 2 9"), "refers to a vertex outside"),
         ("scan.obj", b"v 0 0 0\nv 1 0 0\nv 0 1 0\n", "no triangles"),
+        ("scan.ply", b"", "it is empty"),
+        ("scan.ply", SQUARE_PLY.removesuffix(b"3 0 2 3\n"), "truncated, with 5 of the 6"),
+        (
+            "scan.ply",
+            SQUARE_PLY.replace(b"float y", b"float y mm"),
+            "line 5, 'property float y mm'",
+        ),
+        ("scan.ply", SQUARE_OBJ, "no end_header line"),
+        ("scan.ply", SQUARE_PLY.replace(b"2 3 0", b"2,5 3 0"), "decimal separator"),
+        ("scan.obj", SQUARE_OBJ.replace(b"2 3 0", b"2,5 3 0"), "decimal separator"),
+        ("scan.obj", SQUARE_OBJ.decode().encode("utf-16"), "in ASCII or UTF-8"),
+        ("scan.glb", b'{"asset": {"version": "2.0"}}', "as binary glTF"),
     ],
-    ids=["extension", "empty", "truncated", "index out of range", "point cloud"],
+    ids=[
+        "extension",
+        "empty",
+        "truncated",
+        "index out of range",
+        "point cloud",
+        "empty PLY",
+        "truncated ASCII PLY",
+        "invalid PLY header line",
+        "OBJ named .ply",
+        "decimal comma in PLY",
+        "decimal comma in OBJ",
+        "UTF-16",
+        "glTF named .glb",
+    ],
 )
 def test_unreadable_file_is_refused_with_the_cause(
     load_content, file_name, content, expected_message
 ):
     with pytest.raises(DomainError, match=expected_message):
         load_content(file_name, content)
+
+
+@pytest.mark.parametrize(
+    ("extension", "compression"),
+    [("KHR_draco_mesh_compression", "Draco"), ("EXT_meshopt_compression", "meshopt")],
+)
+def test_compressed_glb_is_refused_with_the_compression(load_content, extension, compression):
+    document = json.dumps({"asset": {"version": "2.0"}, "extensionsRequired": [extension]}).encode()
+    header = struct.pack("<4sIII4s", b"glTF", 2, 20 + len(document), len(document), b"JSON")
+
+    with pytest.raises(DomainError, match=f"uses {compression} compression.*without compression"):
+        load_content("scan.glb", header + document)
 
 
 def test_unwelded_parts_are_joined_into_one_surface(tmp_path):

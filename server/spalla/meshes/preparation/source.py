@@ -1,13 +1,12 @@
 """Reads the bare geometry of a source file. Colours, textures and metadata stay behind."""
 
-import codecs
 import io
-import re
 from pathlib import Path
 
 import numpy as np
 import trimesh
 
+from spalla.meshes.preparation.formats import build_unreadable_refusal, normalize_content
 from spalla.meshes.preparation.options import (
     MILLIMETRES_PER_UNIT,
     PreparationOptions,
@@ -29,8 +28,7 @@ def load_source(path: Path) -> trimesh.Trimesh:
     if sum(part.area for part in parts) == 0:
         raise MeshRefusedError(
             RefusalCause.UNREADABLE_FILE,
-            "The file contains no triangles. Export a surface mesh, not a point cloud, "
-            "without Draco or meshopt compression.",
+            "The file contains no triangles. Export a surface mesh, not a point cloud.",
         )
     vertices, faces = trimesh.util.append_faces(
         [part.vertices for part in parts], [part.faces for part in parts]
@@ -50,37 +48,15 @@ def build_stated_transform(options: PreparationOptions) -> FloatArray:
 
 def _read_scene(path: Path) -> trimesh.Scene:
     file_type = parse_file_type(path.name)
-    content = path.read_bytes().removeprefix(codecs.BOM_UTF8)
-    if file_type == "obj":
-        content = _reduce_obj(content)
-    elif file_type == "ply":
-        content = _remove_ply_comments(content)
-    file = io.BytesIO(content)
+    file = io.BytesIO(normalize_content(path.read_bytes(), file_type))
     try:
         # The empty resolver keeps a file from pulling in other files that it names.
         return trimesh.load_scene(file, file_type, resolver={}, process=False, skip_materials=True)
     # trimesh's parsers raise whichever built-in error the damage happens to cause.
     except Exception as error:
-        raise MeshRefusedError(
-            RefusalCause.UNREADABLE_FILE,
-            f"The file is not a readable {file_type.upper()} file ({error}). Export it again.",
+        raise build_unreadable_refusal(
+            file_type, f"its data is truncated or does not follow the format (parser: {error})"
         ) from error
-
-
-def _reduce_obj(content: bytes) -> bytes:
-    """Keep only the positions and faces, in the spacing that trimesh's parser assumes.
-
-    It skips an indented vertex line, which shifts every later index, and spends most of its
-    time on texture coordinates.
-    """
-    statements = re.findall(rb"(?:^|[\r\n])[ \t]*([vf][ \t][^\r\n#]*)", content)
-    return re.sub(rb"/\S*", b"", b"\n".join(statements).replace(b"\t", b" "))
-
-
-def _remove_ply_comments(content: bytes) -> bytes:
-    """Comments hold texture file names, in any encoding; trimesh reads only UTF-8."""
-    header, separator, body = content.partition(b"\nend_header")
-    return re.sub(rb"\ncomment[^\n]*", b"", header) + separator + body
 
 
 def _copy_geometry(geometry: trimesh.Trimesh) -> trimesh.Trimesh:
