@@ -21,12 +21,17 @@ SLOPES = np.tan(np.radians([15, 20, 25, 30, 35, 40, 8, 0]))
 MAX_SLOPE_UNDER_CHIN = np.tan(np.radians(25))
 # Directions in which the chin is looked for, since the head may be turned.
 VIEW_AZIMUTHS = np.radians([0, -35, 35])
+# Toward the player's left. Seen from there, the jaw and ear of a tilted head overhang the neck.
+SIDE_AZIMUTHS = np.radians([65, 90])
 THROAT_DEPTH_SHARE = 0.8
 SECTOR_COUNT = 12
 # The ratios are fractions of the shoulder width.
 STUB_HEIGHT_RATIO = 0.035
 SPARING_HEIGHT_RATIO = -0.055
+WIDE_NECK_RATIO = 0.35
 CHIN_CLEARANCE_RATIO = 0.04
+# Also clears the skin under the jaw, as far as the shoulders are spared.
+PREFERRED_CLEARANCE_RATIO = 0.1
 PROFILE_HALF_WIDTH_RATIO = 0.2
 PROFILE_REACH_RATIO = 0.5
 PROFILE_RANGE_RATIOS = (-0.35, 0.6)
@@ -59,12 +64,21 @@ class NeckCut:
 
 
 def find_neck_cut(points: FloatArray, shoulders: Shoulders, lower_cut_mm: float) -> NeckCut:
-    heights = _limit_heights_by_chin(points, shoulders)
-    heights = heights.clip(max=STUB_HEIGHT_RATIO * shoulders.width_mm)
+    width = shoulders.width_mm
+    # Hair or a collar meets the shoulders further down their slope, which lowers the origin.
+    is_neck_wide = shoulders.neck_width_mm > WIDE_NECK_RATIO * width
+    is_origin_low = is_neck_wide and not shoulders.is_head_tilted
+    sparing_height = 0 if is_origin_low else SPARING_HEIGHT_RATIO * width
+    jaw = _select_jaw(points, shoulders)
+    preferred_heights = _limit_heights_by_jaw(jaw, PREFERRED_CLEARANCE_RATIO * width)
+    heights = np.minimum(
+        _limit_heights_by_jaw(jaw, CHIN_CLEARANCE_RATIO * width),
+        preferred_heights.clip(sparing_height, STUB_HEIGHT_RATIO * width),
+    )
     if not shoulders.has_whole_head:
         heights = heights.clip(max=_limit_heights_by_crop(points, shoulders))
     # Take the first plane that spares the shoulders, or else the highest.
-    index = heights.clip(max=SPARING_HEIGHT_RATIO * shoulders.width_mm).argmax()
+    index = heights.clip(max=sparing_height).argmax()
     return NeckCut(float(heights[index]) - lower_cut_mm, float(SLOPES[index]))
 
 
@@ -79,21 +93,27 @@ def _limit_heights_by_crop(points: FloatArray, shoulders: Shoulders) -> FloatArr
     return np.asarray(tops.min(axis=0) - ROW_HEIGHT_MM)
 
 
-def _limit_heights_by_chin(points: FloatArray, shoulders: Shoulders) -> FloatArray:
-    """Return, for each slope, the highest plane that passes clear under the chin."""
-    width = shoulders.width_mm
+def _limit_heights_by_jaw(jaw: FloatArray, clearance_mm: float) -> FloatArray:
+    """Return, for each slope, the highest plane that passes `clearance_mm` under `jaw`."""
+    if len(jaw) == 0:
+        return np.full(len(SLOPES), np.inf)
+    heights = jaw[:, [Y]] + jaw[:, [Z]] * SLOPES - clearance_mm * np.hypot(1, SLOPES)
+    return np.where(SLOPES <= MAX_SLOPE_UNDER_CHIN, heights.min(axis=0), -np.inf)
+
+
+def _select_jaw(points: FloatArray, shoulders: Shoulders) -> FloatArray:
+    """Return the points of the chin and, if the head is tilted, of its lower side."""
     chin = np.vstack([_select_chin(points, shoulders, azimuth) for azimuth in VIEW_AZIMUTHS])
     if len(chin) == 0 and shoulders.has_whole_head:
         raise MeshRefusedError(
             RefusalCause.CHIN_NOT_SEPARABLE,
             "The chin cannot be told apart from the neck and chest. Crop the mesh at the "
-            "neck, or request a re-scan with the neck uncovered.",
+            "neck, or request a re-scan with the hair tied up and the neck uncovered.",
         )
-    if len(chin) == 0:
-        return np.full(len(SLOPES), np.inf)
-    clearances = CHIN_CLEARANCE_RATIO * width * np.hypot(1, SLOPES)
-    heights = chin[:, [Y]] + chin[:, [Z]] * SLOPES - clearances
-    return np.where(SLOPES <= MAX_SLOPE_UNDER_CHIN, heights.min(axis=0), -np.inf)
+    if not shoulders.is_head_tilted:
+        return chin
+    azimuths = np.sign(shoulders.head_tilt_deg) * SIDE_AZIMUTHS
+    return np.vstack([chin, *(_select_chin(points, shoulders, azimuth) for azimuth in azimuths)])
 
 
 def _select_chin(points: FloatArray, shoulders: Shoulders, azimuth: float) -> FloatArray:

@@ -14,6 +14,7 @@ from trimesh.transformations import translation_matrix
 from spalla.meshes.preparation.facing import is_facing_front
 from spalla.meshes.preparation.options import Axis, PreparationOptions, Units
 from spalla.meshes.preparation.player import find_player
+from spalla.meshes.preparation.posture import check_head_off_shoulders
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.shoulders import Shoulders
 from spalla.meshes.preparation.source import build_stated_transform
@@ -59,10 +60,13 @@ def _locate_as_stated(
     transform = build_stated_transform(options)
     points = trimesh.transform_points(source_points, transform)
     shoulders = find_player(points)
-    straightening = _fit_straightening(points - shoulders.neck_base, shoulders.width_mm)
+    straightening, offset_mm = _fit_symmetry(points - shoulders.neck_base, shoulders.width_mm)
+    symmetry_plane_x = shoulders.neck_base[X] + offset_mm
     if straightening is not None:
+        symmetry_plane_x = straightening[X, :3] @ shoulders.neck_base + offset_mm
         transform = straightening @ transform
         shoulders = find_player(trimesh.transform_points(source_points, transform))
+    check_head_off_shoulders(shoulders, symmetry_plane_x)
     transform = translation_matrix(-shoulders.neck_base) @ transform
     if not is_facing_front(trimesh.transform_points(source_points, transform), shoulders):
         raise MeshRefusedError(
@@ -71,8 +75,8 @@ def _locate_as_stated(
     return transform, shoulders
 
 
-def _fit_straightening(points: FloatArray, width_mm: float) -> FloatArray | None:
-    """Return the rotation that makes the shoulders symmetric about x = 0, if one is needed."""
+def _fit_symmetry(points: FloatArray, width_mm: float) -> tuple[FloatArray | None, float]:
+    """Return the rotation, if one is needed, and the x about which it makes the torso symmetric."""
     torso = points[
         (points[:, Y] < 0)
         & (points[:, Y] > -0.4 * width_mm)
@@ -102,12 +106,12 @@ def _fit_straightening(points: FloatArray, width_mm: float) -> FloatArray | None
             RefusalCause.NO_SHOULDERS,
             "No neck and shoulders were recognised: the left and right sides do not match.",
         )
-    yaw_deg, lean_deg, _ = fit.x
+    yaw_deg, lean_deg, offset_mm = fit.x
     if np.hypot(yaw_deg, lean_deg) < MIN_CORRECTION_DEG:
-        return None
+        return None, offset_mm
     transform = np.eye(4)
     transform[:3, :3] = Rotation.from_euler("zy", [lean_deg, yaw_deg], degrees=True).as_matrix().T
-    return transform
+    return transform, offset_mm
 
 
 def _list_alternatives(options: PreparationOptions) -> Iterator[PreparationOptions]:

@@ -10,8 +10,9 @@ from spalla.meshes.preparation.neck_cut import NeckCut, find_neck_cut
 from spalla.meshes.preparation.options import PreparationOptions
 from spalla.meshes.preparation.orientation import locate_player
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
+from spalla.meshes.preparation.rest_zone import check_rim
 from spalla.meshes.preparation.source import build_stated_transform, load_source
-from spalla.meshes.preparation.surface import FloatArray, X, Y, sample_points
+from spalla.meshes.preparation.surface import FloatArray, Y, sample_points
 from spalla.meshes.preparation.torso import OUTER_BOX_RATIOS, find_torso_box
 from spalla.meshes.schemas import MeshSummary
 
@@ -19,9 +20,6 @@ MAX_TRIANGLE_COUNT = 60_000
 MAX_SIZE_BYTES = 1_500_000
 # Leaves room for the triangles that cutting and capping add.
 DECIMATED_TRIANGLE_COUNT = 56_000
-# The cut must stay out of where the rest can sit: the shoulder's top, the collarbone and the
-# chest. Each is given by its upper inner (x, y), in fractions of the shoulder width.
-REST_ZONE_CORNERS = ((0.33, np.inf), (0.17, -0.13), (0, -0.3))
 
 
 @dataclass(frozen=True)
@@ -52,7 +50,7 @@ def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh
     body = editing.keep_body(editing.crop_exactly(body, cut, torso_box), width_mm)
 
     rim = editing.find_rim(body, cut)
-    _check_rim(rim, width_mm, options.lower_cut_mm)
+    check_rim(rim, shoulders, options.lower_cut_mm)
     capped = _add_cap(editing.orient_outward(body), rim, cut)
     glb = _export_glb(capped)
     summary = MeshSummary(
@@ -68,28 +66,6 @@ def prepare_mesh(source_path: Path, options: PreparationOptions) -> PreparedMesh
 def _transform_mesh(mesh: trimesh.Trimesh, transform: FloatArray) -> trimesh.Trimesh:
     vertices = trimesh.transform_points(mesh.vertices, transform)
     return trimesh.Trimesh(vertices, mesh.faces, process=False)
-
-
-def _check_rim(rim: FloatArray, width_mm: float, lower_cut_mm: float) -> None:
-    if len(rim) < 3:
-        raise MeshRefusedError(
-            RefusalCause.NO_SHOULDERS,
-            "The neck is not joined to the shoulders. Fill the holes around its base.",
-        )
-    x, y = rim[:, X] / width_mm, rim[:, Y] / width_mm
-    if not any(((x > min_x) & (y < max_y)).any() for min_x, max_y in REST_ZONE_CORNERS):
-        return
-    if lower_cut_mm > 0:
-        raise MeshRefusedError(
-            RefusalCause.CUT_TOO_LOW,
-            f"Lowering the cut by {lower_cut_mm:g} mm removes the left collarbone.",
-        )
-    raise MeshRefusedError(
-        RefusalCause.CHIN_NOT_SEPARABLE,
-        "The chin, or something else in front of the chest, is so low that a cut below it would "
-        "remove the left collarbone. Remove it from the mesh, or request a re-scan with the "
-        "head upright.",
-    )
 
 
 def _add_cap(body: trimesh.Trimesh, rim: FloatArray, cut: NeckCut) -> trimesh.Trimesh:

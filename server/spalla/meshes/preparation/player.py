@@ -1,9 +1,10 @@
 """Finds the one person in a scene."""
 
 import numpy as np
-import trimesh
 
-from spalla.meshes.preparation.peaks import Peak, find_peaks
+from spalla.meshes.preparation.heads import find_head
+from spalla.meshes.preparation.peaks import find_peaks
+from spalla.meshes.preparation.posture import check_head_centered, check_neck_visible
 from spalla.meshes.preparation.refusal import MeshRefusedError, RefusalCause
 from spalla.meshes.preparation.shoulders import Shoulders, find_shoulders
 from spalla.meshes.preparation.surface import FloatArray, X, Y, Z
@@ -11,15 +12,13 @@ from spalla.meshes.preparation.surface import FloatArray, X, Y, Z
 MIN_SHOULDER_WIDTH_MM = 185
 MAX_SHOULDER_WIDTH_MM = 640
 MAX_HEAD_HEIGHT_MM = 450
+# A small head that lies on the shoulder rises only this far above the neck.
+LOW_CROWN_HEIGHT_MM = 50
 MIN_SCENE_SIZE_MM = 120
 MAX_SCENE_SIZE_MM = 5000
 # Fractions of the shoulder width.
 SEARCH_DEPTH_RATIO = 0.8
 SAME_PERSON_DISTANCE_RATIO = 0.4
-
-CROWN_HEIGHT_MM = 80
-MIN_HEAD_RADIUS_MM = 38
-MAX_HEAD_RADIUS_MM = 140
 
 
 def find_player(points: FloatArray) -> Shoulders:
@@ -36,11 +35,15 @@ def find_player(points: FloatArray) -> Shoulders:
     peaks = find_peaks(points[np.abs(points - median).max(axis=1) < MAX_SCENE_SIZE_MM])
     matches_by_peak = [find_shoulders(peak.points) for peak in peaks]
     people = list(filter(None, map(_choose_match, matches_by_peak)))
-    heads = [center for center in map(_locate_head, peaks) if center is not None]
-    if _has_several_people(people, heads):
+    heads = list(filter(None, map(find_head, peaks)))
+    if len(heads) == 1 and not any(person.has_whole_head for person in people):
+        # Beside a head that lies on the shoulder, the bent neck can pass for a cropped one.
+        check_head_centered(heads[0])
+    if _has_several_people(people, [head.center for head in heads]):
         raise MeshRefusedError(
             RefusalCause.SEVERAL_PEOPLE,
-            "The mesh contains more than one head or person. Remove everyone but the player.",
+            "The mesh contains more than one head or person. Remove everyone but the player, "
+            "and any head-sized fragment, such as detached hair.",
         )
     if people:
         return people[0]
@@ -52,6 +55,9 @@ def find_player(points: FloatArray) -> Shoulders:
                 f"Implausible size: the shoulders are {match.width_mm:,.0f} mm wide, expected "
                 f"{MIN_SHOULDER_WIDTH_MM} to {MAX_SHOULDER_WIDTH_MM} mm.",
             )
+    if peaks and (head := heads[0] if heads else find_head(peaks[0], LOW_CROWN_HEIGHT_MM)):
+        check_head_centered(head)
+        check_neck_visible(head)
     raise MeshRefusedError(
         RefusalCause.NO_SHOULDERS,
         "No neck and shoulders were recognised. The mesh must show the base of the neck and "
@@ -71,23 +77,6 @@ def _choose_match(matches: list[Shoulders]) -> Shoulders | None:
 
 def _has_plausible_width(shoulders: Shoulders) -> bool:
     return MIN_SHOULDER_WIDTH_MM <= shoulders.width_mm <= MAX_SHOULDER_WIDTH_MM
-
-
-def _locate_head(peak: Peak) -> FloatArray | None:
-    """Return the center of the peak's top if that is a head-sized dome with more below it."""
-    if peak.prominence_mm < CROWN_HEIGHT_MM:
-        return None
-    crown = peak.points[peak.points[:, Y] > peak.points[:, Y].max() - CROWN_HEIGHT_MM]
-    if len(crown) < 100:
-        return None
-    center, radius, _ = trimesh.nsphere.fit_nsphere(crown)
-    radial_error = np.std(np.linalg.norm(crown - center, axis=1))
-    is_head = (
-        MIN_HEAD_RADIUS_MM <= radius <= MAX_HEAD_RADIUS_MM
-        and radial_error < 0.12 * radius
-        and np.ptp(peak.points[:, Y]) > 2.3 * radius
-    )
-    return np.asarray(center) if is_head else None
 
 
 def _has_several_people(people: list[Shoulders], heads: list[FloatArray]) -> bool:

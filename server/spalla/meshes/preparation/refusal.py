@@ -9,6 +9,8 @@ class RefusalCause(StrEnum):
     WRONG_AXIS = "wrong_axis"
     SEVERAL_PEOPLE = "several_people"
     NO_SHOULDERS = "no_shoulders"
+    HEAD_ON_SHOULDER = "head_on_shoulder"
+    NECK_COVERED = "neck_covered"
     CHIN_NOT_SEPARABLE = "chin_not_separable"
     CUT_TOO_LOW = "cut_too_low"
     OBSTRUCTED = "obstructed"

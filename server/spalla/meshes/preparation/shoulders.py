@@ -26,9 +26,16 @@ SHALLOW_RUN = 0.7
 # The same for the end of the shoulder (42 degrees), so that an arm held out is not part of it.
 TIP_RUN = 1.1
 MIN_FLARE_MM = 10.0
+MAX_UPRIGHT_TILT_DEG = 18
+# The crown is what lies above this share of the head's height.
+CROWN_HEIGHT_SHARE = 0.6
 # The ratios are fractions of the shoulder width.
 NECK_WIDTH_RATIOS = (0.08, 0.62)
 TYPICAL_NECK_WIDTH_RATIO = 0.23
+MAX_BARE_NECK_WIDTH_RATIO = 0.4
+# From the shoulder's ridge to the back of the neck.
+MAX_BARE_NAPE_DEPTH_RATIO = 0.13
+MIN_NECK_HEIGHT_RATIO = 0.05
 WHOLE_HEAD_HEIGHT_RATIO = 0.3
 MAX_HEAD_HEIGHT_RATIO = 1.4
 MAX_BASE_HEIGHT_DIFFERENCE_RATIO = 0.3
@@ -59,10 +66,26 @@ class Shoulders:
     head_height_mm: float
     # The z of the left shoulder's ridge, relative to `neck_base`.
     ridge_offset_mm: float
+    # Of the line from `neck_base` to the crown, seen from the front; positive to the left.
+    head_tilt_deg: float
+
+    @property
+    def has_neck(self) -> bool:
+        """False for a crop at the neck's base, and for a dome that only resembles shoulders."""
+        return self.head_height_mm >= MIN_NECK_HEIGHT_RATIO * self.width_mm
 
     @property
     def has_whole_head(self) -> bool:
         return self.head_height_mm >= WHOLE_HEAD_HEIGHT_RATIO * self.width_mm
+
+    @property
+    def is_head_tilted(self) -> bool:
+        return abs(self.head_tilt_deg) > MAX_UPRIGHT_TILT_DEG
+
+    @property
+    def is_neck_covered(self) -> bool:
+        """Whether the neck's base is too wide to be bare: it includes hair, a hood or a jaw."""
+        return self.neck_width_mm > MAX_BARE_NECK_WIDTH_RATIO * self.width_mm
 
 
 @dataclass(frozen=True)
@@ -136,17 +159,37 @@ def _measure_shoulders(points: FloatArray, left: _Flare, right: _Flare) -> Shoul
     ridge = inner_shoulder[inner_shoulder[:, Y] >= np.quantile(inner_shoulder[:, Y], 0.97)]
     ridge_z = float(np.median(ridge[:, Z]))
     midline = _select_strip(body, center_x, neck_width / 2) - [0, 0, ridge_z]
-    front_mm, back_mm = _measure_neck_front(midline), _measure_neck_front(midline * [1, 1, -1])
-    # A lowered chin can be level with the neck's base, so the neck's depth is limited.
-    center_z = ridge_z - back_mm + min((front_mm + back_mm) / 2, 0.6 * neck_width)
+    center_z = ridge_z + _measure_neck_center(midline, neck_width, width, head_height)
+    neck_base = np.array([center_x, base_height, center_z])
     shoulders = Shoulders(
-        neck_base=np.array([center_x, base_height, center_z]),
+        neck_base=neck_base,
         neck_width_mm=neck_width,
         width_mm=width,
         head_height_mm=points[:, Y].max() - base_height,
         ridge_offset_mm=ridge_z - center_z,
+        head_tilt_deg=_measure_head_tilt(points - neck_base),
     )
     return shoulders if _has_torso_shape(body, left, shoulders) else None
+
+
+def _measure_head_tilt(points: FloatArray) -> float:
+    """Return `Shoulders.head_tilt_deg` for points whose origin is the neck's base."""
+    crown_height = CROWN_HEIGHT_SHARE * points[:, Y].max()
+    crown = points[points[:, Y] >= crown_height]
+    return float(np.degrees(np.arctan2(get_midrange(crown[:, X]), crown_height)))
+
+
+def _measure_neck_center(
+    midline: FloatArray, neck_width_mm: float, width_mm: float, head_height_mm: float
+) -> float:
+    """Return the z of the neck's center, for points whose z is 0 at the shoulder's ridge."""
+    front_mm, back_mm = _measure_neck_front(midline), _measure_neck_front(midline * [1, 1, -1])
+    has_neck = head_height_mm >= MIN_NECK_HEIGHT_RATIO * width_mm
+    if has_neck and min(front_mm, back_mm) > MAX_BARE_NAPE_DEPTH_RATIO * width_mm:
+        # Hair hides the back of the neck, which leaves the ridge as the best estimate.
+        return 0
+    # A lowered chin can be level with the neck's base, so the neck's depth is limited.
+    return min((front_mm + back_mm) / 2, 0.6 * neck_width_mm) - back_mm
 
 
 def _measure_neck_front(midline: FloatArray) -> float:
