@@ -5,7 +5,11 @@ import { createSampleShoulder, readSampleGlb } from '../../../dev/testing/sample
 import { OrbitCamera } from '../../../src/domain/placement/orbitCamera';
 import { parseMesh } from '../../../src/domain/placement/parseMesh';
 import { clampToRegion } from '../../../src/domain/placement/region';
-import { convertAnchorToPoint, findAnchor } from '../../../src/domain/placement/shoulder';
+import {
+  convertAnchorToPoint,
+  findAnchor,
+  measureShoulder,
+} from '../../../src/domain/placement/shoulder';
 
 const coordinate = fc.integer({ min: -400, max: 400 });
 
@@ -98,3 +102,13 @@ test.each([0, 10, 500, 500_000])(
     await expect(parseMesh(readSampleGlb().slice(0, byteCount))).rejects.toThrow();
   }
 );
+
+test('hair behind the shoulder barely raises the allowed region', async () => {
+  const bare = await createSampleShoulder();
+  const geometry = await parseMesh(readSampleGlb());
+  geometry.attributes.position.setXYZ(0, bare.widthMm / 2, 40, -80);
+
+  const { region } = measureShoulder(geometry);
+
+  expect(region.center.y - bare.region.center.y).toBeLessThan(15);
+});

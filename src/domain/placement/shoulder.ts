@@ -5,6 +5,9 @@ import { Surface } from './surface';
 
 // Proportions are fractions of the shoulder's width, so they hold for any size of player.
 const SHOULDER_LINE_X = 0.5;
+const OUTER_SHOULDER_X = 0.7;
+/** The tangent of 30°, which is a steeply sloping shoulder. */
+const MAX_SHOULDER_SLOPE = 0.58;
 const SHOULDER_LINE_BAND = 0.04;
 const REGION_CENTER_X = 0.34;
 const REGION_CENTER_BELOW_SHOULDER_LINE = 0.23;
@@ -40,11 +43,15 @@ export function findAnchor(
   return hit && { anchorX: hit.x, anchorY: hit.y, anchorZ: hit.z };
 }
 
-/** Returns the height of the top of the shoulder, halfway between the neck and the arm. */
-function measureShoulderLine(geometry: BufferGeometry, widthMm: number): number {
+/** Returns the greatest height around `fraction` of the width; -Infinity if nothing is there. */
+function measureTopY(
+  geometry: BufferGeometry,
+  widthMm: number,
+  fraction: number
+): number {
   const positions = geometry.getAttribute('position').array;
-  const minimumX = (SHOULDER_LINE_X - SHOULDER_LINE_BAND) * widthMm;
-  const maximumX = (SHOULDER_LINE_X + SHOULDER_LINE_BAND) * widthMm;
+  const minimumX = (fraction - SHOULDER_LINE_BAND) * widthMm;
+  const maximumX = (fraction + SHOULDER_LINE_BAND) * widthMm;
   let topY = -Infinity;
   for (let offset = 0; offset < positions.length; offset += 3) {
     const x = positions[offset]!;
@@ -53,6 +60,18 @@ function measureShoulderLine(geometry: BufferGeometry, widthMm: number): number 
     }
   }
   return topY;
+}
+
+/**
+ * Returns the height of the top of the shoulder, halfway between the neck and the arm. Hair
+ * can lie there, so the bare outer shoulder limits the result.
+ */
+function measureShoulderLine(geometry: BufferGeometry, widthMm: number): number {
+  const maxRiseMm = (OUTER_SHOULDER_X - SHOULDER_LINE_X) * widthMm * MAX_SHOULDER_SLOPE;
+  return Math.min(
+    measureTopY(geometry, widthMm, SHOULDER_LINE_X),
+    measureTopY(geometry, widthMm, OUTER_SHOULDER_X) + maxRiseMm
+  );
 }
 
 /** The region's centre or, where the scan has a hole there, the first hit on a spiral from it. */
