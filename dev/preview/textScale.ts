@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { typography } from '../../src/theme/typography';
 import { defineSwitch, type Switches } from '../switches';
 
@@ -15,13 +16,24 @@ function createScaledTextRules(systemScale: number): string {
     .join('\n');
 }
 
-/** Browsers have no system text size, so a style sheet scales each variant as a phone would. */
+/**
+ * Browsers have no system text size, so a style sheet scales each variant as a phone would,
+ * and `fontScale`, which react-native-web resets to 1 on each resize, is overwritten.
+ */
 export function applyTextScale(switches: Switches): void {
   const styleElement = document.head.appendChild(document.createElement('style'));
-  function updateRules(): void {
-    const systemScale = parseInt(switches.get(textScaleSwitch), 10) / 100;
-    styleElement.textContent = createScaledTextRules(systemScale);
+  let systemScale = 1;
+  function updateScale(): void {
+    const selectedScale = parseInt(switches.get(textScaleSwitch), 10) / 100;
+    if (selectedScale !== systemScale) {
+      systemScale = selectedScale;
+      styleElement.textContent = createScaledTextRules(systemScale);
+      (visualViewport ?? window).dispatchEvent(new Event('resize'));
+    }
   }
-  updateRules();
-  switches.subscribe(updateRules);
+  Dimensions.addEventListener('change', () => {
+    Dimensions.get('window').fontScale = systemScale;
+  });
+  updateScale();
+  switches.subscribe(updateScale);
 }

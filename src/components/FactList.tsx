@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing, useIsLargeText } from '../theme';
 import { Icon, type IconGlyph, Text } from './ui';
 
 export interface Fact {
@@ -9,10 +10,15 @@ export interface Fact {
 
 /** Short statements, each beside an icon. */
 export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={isLargeText ? styles.stackedList : styles.list}>
       {facts.map(({ icon, text }) => (
-        <View key={text} role="listitem" style={styles.fact}>
+        <View
+          key={text}
+          role="listitem"
+          style={isLargeText ? styles.stackedFact : styles.fact}
+        >
           <Icon glyph={icon} color="primary" />
           <Text style={styles.text}>{text}</Text>
         </View>
@@ -24,5 +30,7 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: 12 },
   fact: { flexDirection: 'row', gap: 12 },
-  text: { flex: 1, marginTop: -1 },
+  stackedList: { gap: spacing.lg },
+  stackedFact: { gap: spacing.xs },
+  text: { flexShrink: 1, marginTop: -1 },
 });

@@ -4,6 +4,8 @@ export const lightColors = {
   surfaceRaised: '#FFFFFF',
   muted: '#EAE7E1',
   border: '#DCD8D0',
+  /** The edge of an input: at least 3:1 against the background and the surface. */
+  inputBorder: '#7F8985',
   text: '#1B2422',
   textSecondary: '#4B5754',
   primary: '#14564F',
@@ -28,6 +30,7 @@ export const darkColors: Colors = {
   surfaceRaised: '#414E4B',
   muted: '#27302E',
   border: '#34403D',
+  inputBorder: '#6B7874',
   text: '#F1F4F2',
   textSecondary: '#AEBAB6',
   primary: '#7FD1C4',

@@ -18,7 +18,7 @@ function defineVariant(
 const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 export const typography = {
-  figure: defineVariant(44, 52, 1.15, {
+  figure: defineVariant(44, 52, 1, {
     fontWeight: '700',
     letterSpacing: -1,
     fontVariant: ['tabular-nums'],
@@ -32,7 +32,7 @@ export const typography = {
   bodyStrong: defineVariant(17, 24, 2, { fontWeight: '600' }),
   caption: defineVariant(15, 20, 2),
   captionStrong: defineVariant(15, 20, 2, { fontWeight: '600' }),
-  code: defineVariant(24, 30, 1.1, { fontWeight: '700', fontFamily: MONOSPACE_FONT }),
+  code: defineVariant(24, 30, 1, { fontWeight: '700', fontFamily: MONOSPACE_FONT }),
   // For text over the camera, the 3D scene or an illustration, where nothing scrolls.
   overlayHeading: defineVariant(21, 26, 1.2, { fontWeight: '700' }),
   overlayLabel: defineVariant(16, 22, 1.25, { fontWeight: '600' }),

@@ -26,7 +26,8 @@
       * {
         scrollbar-width: none;
       }
-      [dir='auto']:not([style*='monospace']) {
+      [dir='auto']:not([style*='monospace']),
+      svg text {
         font-family: 'Inter Variable', sans-serif !important;
       }
       [dir='auto']:not([style*='letter-spacing']) {

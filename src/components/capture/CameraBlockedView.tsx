@@ -7,16 +7,12 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { CameraBlocker } from '../../hooks/useCameraAccess';
 import { useServices } from '../../services';
 import { ContactSupportButton } from '../ContactSupportButton';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
 import { Button, type IconGlyph, Notice, Screen, StateView } from '../ui';
 import { CAPTURE_STEP_LABEL } from './CameraLayout';
-
-/** On a shorter screen the illustration would push the explanation out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface BlockerContent {
   icon: IconGlyph;
@@ -94,7 +90,6 @@ export function CameraBlockedView({
 }: CameraBlockedViewProps): ReactElement {
   const { openSettings } = useServices();
   const { icon, title, message, action } = BLOCKER_CONTENT[blocker];
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const isExplainer = action === 'request';
 
   return (
@@ -118,9 +113,7 @@ export function CameraBlockedView({
     >
       <StateView
         illustration={
-          hasIllustration && (
-            <StatusIllustration icon={icon} tone={isExplainer ? 'primary' : 'accent'} />
-          )
+          <StatusIllustration icon={icon} tone={isExplainer ? 'primary' : 'accent'} />
         }
         title={title}
         message={message}

@@ -1,8 +1,15 @@
 import { type ReactElement, useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
-import { radii, sizes, type Tone, toneColors, useColors } from '../../theme';
-import { Icon, type IconGlyph } from '../ui';
+import {
+  radii,
+  sizes,
+  type Tone,
+  toneColors,
+  useColors,
+  useIsLargeText,
+} from '../../theme';
+import { Icon, type IconGlyph, IconTile } from '../ui';
 import { Violin } from './Violin';
 
 const WIDTH = 240;
@@ -23,11 +30,15 @@ export function StatusIllustration({
 }: StatusIllustrationProps): ReactElement {
   const colors = useColors();
   const clipId = useId();
-  // On a short screen, the full size would push the message out of view.
+  // With large text or a short screen, the full size would push the message out of view.
+  const isLargeText = useIsLargeText();
   const scale = useWindowDimensions().height < sizes.shortScreenHeight ? 0.6 : 1;
   const foreground = colors[toneColors[tone].foreground];
   const background = colors[toneColors[tone].background];
 
+  if (isLargeText) {
+    return <IconTile icon={icon} tone={tone} />;
+  }
   return (
     <View aria-hidden>
       <Svg

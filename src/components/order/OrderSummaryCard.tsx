@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { NextStep } from '../../domain/nextStep';
 import type { Instrument, Order } from '../../domain/order';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Violin } from '../illustrations/Violin';
 import { Badge, Card, Divider, Text } from '../ui';
 import { getStatusPresentation } from './statusPresentation';
@@ -20,14 +20,17 @@ export function OrderSummaryCard({
   nextStep,
 }: OrderSummaryCardProps): ReactElement {
   const { label, icon, tone, headline, detail } = getStatusPresentation(order, nextStep);
+  const hasViolin = !useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={styles.violin}>
-        <Svg width={100} height={136}>
-          <Violin transform="translate(48 66) rotate(18) scale(0.55)" />
-        </Svg>
-      </View>
-      <View style={styles.identity}>
+      {hasViolin && (
+        <View aria-hidden style={styles.violin}>
+          <Svg width={100} height={136}>
+            <Violin transform="translate(48 66) rotate(18) scale(0.55)" />
+          </Svg>
+        </View>
+      )}
+      <View style={[styles.identity, hasViolin && styles.besideViolin]}>
         <Badge icon={icon} label={label} tone={tone} />
         <View>
           <Text variant="stateTitle">
@@ -54,6 +57,7 @@ export function OrderSummaryCard({
 const styles = StyleSheet.create({
   card: { gap: 14, overflow: 'hidden' },
   violin: { position: 'absolute', top: 0, right: spacing.sm },
-  identity: { gap: spacing.sm, minHeight: 110, marginRight: 92 },
+  identity: { gap: spacing.sm },
+  besideViolin: { minHeight: 110, marginRight: 92 },
   summary: { gap: 2 },
 });

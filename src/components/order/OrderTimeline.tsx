@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatDay } from '../../domain/format';
 import { type Order, ORDER_STATUSES } from '../../domain/order';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useIsLargeText } from '../../theme';
 import { Card, Icon, Text } from '../ui';
 import { STATUS_PRESENTATIONS } from './statusPresentation';
 
@@ -25,6 +25,7 @@ function getStepState(order: Order, index: number): StepState {
 
 function TimelineStep({ order, index }: { order: Order; index: number }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const status = ORDER_STATUSES[index]!;
   const state = getStepState(order, index);
   const { label } = STATUS_PRESENTATIONS[status];
@@ -59,7 +60,7 @@ function TimelineStep({ order, index }: { order: Order; index: number }): ReactE
           ]}
         />
       </View>
-      <View style={styles.text}>
+      <View style={isLargeText ? styles.stackedText : styles.text}>
         <Text
           variant={state === 'current' ? 'bodyStrong' : 'body'}
           color={state === 'upcoming' ? 'textSecondary' : 'text'}
@@ -117,5 +118,6 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  stackedText: { flex: 1, paddingVertical: spacing.xs },
   label: { flexShrink: 1 },
 }));

@@ -12,12 +12,14 @@ import { Slider } from './Slider';
 interface AngleControlProps {
   name: AngleName;
   angleDeg: number;
+  hasHelp: boolean;
   onChange(angleDeg: number): void;
 }
 
 export function AngleControl({
   name,
   angleDeg,
+  hasHelp,
   onChange,
 }: AngleControlProps): ReactElement {
   const { title, help, decreaseLabel, increaseLabel } = ANGLE_PRESENTATIONS[name];
@@ -31,7 +33,11 @@ export function AngleControl({
 
   return (
     <View style={styles.control}>
-      <ControlHeader title={title} help={help} valueText={valueText} />
+      <ControlHeader
+        title={title}
+        help={hasHelp ? help : undefined}
+        valueText={valueText}
+      />
       <View style={styles.row}>
         <IconButton
           icon={Minus}

@@ -5,7 +5,7 @@ import { Text } from '../ui';
 
 interface ControlHeaderProps {
   title: string;
-  help: string;
+  help?: string;
   valueText?: string;
 }
 
@@ -22,9 +22,11 @@ export function ControlHeader({
           {valueText}
         </Text>
       </View>
-      <Text variant="caption" color="textSecondary">
-        {help}
-      </Text>
+      {help !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {help}
+        </Text>
+      )}
     </View>
   );
 }

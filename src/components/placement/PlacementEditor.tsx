@@ -8,7 +8,7 @@ import type { Placement } from '../../api/placement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlacementDraft } from '../../hooks/usePlacementDraft';
 import { Button, Card, Notice, Screen, Text } from '../ui';
-import { AngleControl } from './AngleControl';
+import { AngleCard } from './AngleCard';
 import { ConfirmPlacementDialog } from './ConfirmPlacementDialog';
 import { NudgeControl } from './NudgeControl';
 import { PositionChip } from './PositionChip';
@@ -82,14 +82,11 @@ export function PlacementEditor({
       <SceneViewer scene={scene} pose={pose} draft={draft}>
         <PositionChip anchor={pose} suggestedAnchor={scene.suggestedPose} />
       </SceneViewer>
-      <Card style={styles.controls}>
-        <AngleControl
-          name="rotationDeg"
-          angleDeg={pose.rotationDeg}
-          onChange={(angleDeg) => draft.setAngle('rotationDeg', angleDeg)}
-        />
-        <AngleControl name="tiltDeg" angleDeg={pose.tiltDeg} onChange={changeTilt} />
-      </Card>
+      <AngleCard
+        pose={pose}
+        onRotationChange={(angleDeg) => draft.setAngle('rotationDeg', angleDeg)}
+        onTiltChange={changeTilt}
+      />
       <Card style={styles.controls}>
         <NudgeControl scene={scene} onMove={draft.setAnchor} />
         <ViewControl camera={scene.cameraController} />

@@ -1,7 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import type { ScanSubject } from '../../domain/scanSession';
-import { BottomSheet, Button, Checkbox, Notice, SegmentedControl } from '../ui';
+import { useIsLargeText } from '../../theme';
+import { BottomSheet, Button, Checkbox, Notice, SegmentedControl, Text } from '../ui';
 
 type OtherSubject = Exclude<ScanSubject, 'self'>;
 
@@ -28,6 +29,8 @@ export function ConsentSheet({
 }: ConsentSheetProps): ReactElement {
   const [subject, setSubject] = useState<OtherSubject>('other_adult');
   const [hasPermission, setHasPermission] = useState(false);
+  // Large text pushes the checkbox out of view.
+  const hasHint = useIsLargeText() && !hasPermission;
 
   function changeSubject(newSubject: OtherSubject): void {
     if (newSubject !== subject) {
@@ -47,11 +50,18 @@ export function ConsentSheet({
       title="Ask before you film"
       onClose={closeSheet}
       footer={
-        <Button
-          label="Continue"
-          isDisabled={!hasPermission}
-          onPress={() => onConfirm(subject)}
-        />
+        <>
+          {hasHint && (
+            <Text variant="overlayCaption" color="textSecondary" align="center">
+              Read on, then tick the box.
+            </Text>
+          )}
+          <Button
+            label="Continue"
+            isDisabled={!hasPermission}
+            onPress={() => onConfirm(subject)}
+          />
+        </>
       }
     >
       <SegmentedControl

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, sizes, spacing } from '../../theme';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 interface BottomSheetProps {
@@ -13,6 +14,8 @@ interface BottomSheetProps {
   children: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** Uses the screens' background colour, for content that is made of cards. */
+  hasCards?: boolean;
 }
 
 export function BottomSheet({
@@ -21,6 +24,7 @@ export function BottomSheet({
   onClose,
   children,
   footer,
+  hasCards = false,
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,14 +48,22 @@ export function BottomSheet({
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+          style={[
+            styles.sheet,
+            hasCards && styles.cardSheet,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
         >
-          <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
+          <ScrollArea
+            hasFooter={Boolean(footer)}
+            bounces={false}
+            contentContainerStyle={styles.content}
+          >
             <Text variant="heading" role="heading">
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </ScrollArea>
           <View style={styles.footer}>{footer}</View>
         </View>
       </View>
@@ -70,7 +82,10 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,
+    // In the dark scheme, the scrim alone does not separate the sheet from the screen.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
+  cardSheet: { backgroundColor: colors.background },
   content: { gap: spacing.md, padding: spacing.screenMargin, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: 12, paddingHorizontal: spacing.screenMargin },
 }));

@@ -5,7 +5,14 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { type ColorName, radii, sizes, spacing, useColors } from '../../theme';
+import {
+  type ColorName,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  useIsLargeText,
+} from '../../theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -48,6 +55,8 @@ export function Button({
   const background =
     isDisabled && enabledColors.background ? 'muted' : enabledColors.background;
   const isLarge = variant === 'primary' || variant === 'danger';
+  // With large text, an icon would make a filled button's label wrap.
+  const hasIconRoom = !useIsLargeText() || variant === 'link';
 
   return (
     <Touchable
@@ -62,7 +71,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon glyph={icon} color={foreground} />}
+      {!isBusy && hasIconRoom && icon && <Icon glyph={icon} color={foreground} />}
       <Text
         variant={isLarge ? 'button' : 'buttonSmall'}
         color={foreground}

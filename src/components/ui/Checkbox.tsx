@@ -37,6 +37,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 12,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   box: {
     width: 28,

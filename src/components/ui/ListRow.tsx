@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-import type { ColorName } from '../../theme';
+import { type ColorName, spacing, useIsLargeText } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,32 +32,45 @@ export function ListRow({
   ),
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const content = (
+  const isLargeText = useIsLargeText();
+  const rowStyle = isLargeText ? styles.stackedRow : styles.row;
+  const text = (
+    <View style={!isLargeText && styles.text}>
+      <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : titleColor}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+  const content = isLargeText ? (
+    <>
+      <View style={styles.accessories}>
+        {leading}
+        {trailing}
+      </View>
+      {text}
+    </>
+  ) : (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : titleColor}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-        {children}
-      </View>
+      {text}
       {trailing}
     </>
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
       {...accessibilityProps}
     >
       {content}
@@ -74,4 +87,10 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   text: { flex: 1 },
+  stackedRow: { gap: spacing.sm, paddingVertical: spacing.md },
+  accessories: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, type Tone, toneColors, useColors } from '../../theme';
+import {
+  radii,
+  spacing,
+  type Tone,
+  toneColors,
+  useColors,
+  useIsLargeText,
+} from '../../theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,13 +32,18 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = toneColors[tone];
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
 
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      style={[
+        styles.notice,
+        isLargeText && styles.stackedNotice,
+        { backgroundColor: colors[background] },
+      ]}
     >
       <Icon glyph={icon} color={foreground} />
       <View style={styles.text}>
@@ -57,7 +69,8 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: spacing.md, borderRadius: radii.md },
-  text: { flex: 1, gap: 2, paddingTop: 1 },
+  stackedNotice: { flexDirection: 'column', gap: spacing.xs },
+  text: { flexShrink: 1, gap: 2, paddingTop: 1 },
   // The padding makes a 48-point target; the margins keep it out of the layout.
   action: {
     alignSelf: 'flex-start',

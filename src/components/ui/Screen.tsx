@@ -3,13 +3,14 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
+  type ScrollView,
   type ScrollViewProps,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, sizes, spacing, useColors } from '../../theme';
 import { Button } from './Button';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'onContentSizeChange'> {
@@ -64,9 +65,9 @@ export function Screen({
           )}
         </View>
       )}
-      <ScrollView
+      <ScrollArea
         ref={scrollViewRef}
-        tabIndex={0}
+        hasFooter={Boolean(footer)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.column,
@@ -91,7 +92,7 @@ export function Screen({
           </Text>
         )}
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
           {footer}

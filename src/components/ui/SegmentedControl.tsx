@@ -56,6 +56,8 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
   selectedSegment: {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -18,14 +18,17 @@ export function StateView({
   message,
   children,
 }: StateViewProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  // Many short lines are hard to read when centred.
+  const align = isLargeText ? 'left' : 'center';
   useAnnouncement(title);
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
-      <Text variant="stateTitle" role="heading" align="center">
+      <View style={!isLargeText && styles.illustration}>{illustration}</View>
+      <Text variant="stateTitle" role="heading" align={align}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align={align}>
         {message}
       </Text>
       {children && <View style={styles.children}>{children}</View>}
