@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createBoard } from '../../dev/testing/cameraSamples';
 import { openCapture, recordPass, startPass } from '../../dev/testing/capture';
-import { getButton, pressButton } from '../../dev/testing/interactions';
+import { getButton, pressButton, pressControl } from '../../dev/testing/interactions';
 import { advanceTime, relaunchApp } from '../../dev/testing/renderApp';
 
 function layOutCamera(width, height) {
@@ -40,6 +41,31 @@ describe('Scan Setup', () => {
     expect(screen.getByLabelText('Light: not yet')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['covered', 'Keep the board uncovered'],
+    ['too_far', 'Move a little closer'],
+    ['too_steep', 'The board is too side-on'],
+    ['blurred', 'Hold the phone steady'],
+  ])(
+    'the Board check warns with the cue for the issue "%s"',
+    async (issue, cueMessage) => {
+      const { camera } = await openCapture();
+
+      await camera.emitSamples(1, { board: createBoard({ issue }) });
+
+      expect(screen.getByText(cueMessage)).toBeOnTheScreen();
+      expect(screen.getByLabelText('Board: needs adjusting')).toBeOnTheScreen();
+    }
+  );
+
+  test('"Start pass 1" stays enabled while a detected board is unusable', async () => {
+    const { camera } = await openCapture();
+
+    await camera.emitSamples(1, { board: createBoard({ issue: 'covered' }) });
+
+    expect(getButton('Start pass 1')).toBeEnabled();
+  });
+
   test('the rings lie on the shoulders of the cropped picture', async () => {
     const { camera } = await openCapture();
     layOutCamera(360, 800);
@@ -69,6 +95,47 @@ describe('Scan Setup', () => {
       x: expect.closeTo(72),
       y: expect.closeTo(192),
     });
+  });
+});
+
+describe('the arrangement sheet', () => {
+  const OPEN_LABEL = 'Show me where the book goes';
+
+  test.each([
+    ['Two helpers', /One helper holds the book/],
+    ['One helper', /on a music stand/],
+  ])('it shows the drawing for "%s"', async (option, sceneLabel) => {
+    await openCapture();
+    await pressButton(OPEN_LABEL);
+
+    await pressControl('radio', option);
+
+    expect(screen.getByRole('img', { name: sceneLabel })).toBeOnTheScreen();
+  });
+
+  test('opening it pauses the camera', async () => {
+    const { camera } = await openCapture();
+
+    await pressButton(OPEN_LABEL);
+
+    expect(camera.props.isActive).toBe(false);
+  });
+
+  test('closing it resumes the camera', async () => {
+    const { camera } = await openCapture();
+    await pressButton(OPEN_LABEL);
+
+    await pressButton('Back to the camera');
+
+    expect(camera.props.isActive).toBe(true);
+  });
+
+  test('it is not offered between the passes, when the book must not move', async () => {
+    const phone = await openCapture();
+
+    await recordPass(phone, 1);
+
+    expect(screen.queryByLabelText(OPEN_LABEL)).toBeNull();
   });
 });
 

@@ -19,6 +19,9 @@ test('capture main path', async ({ phone, capture }) => {
   await allowCamera(phone);
   await expect(getStartButton(phone, 1)).toBeEnabled();
   await capture('capture-ready');
+  await phone.tap('Show me where the book goes');
+  await capture('capture-arrangements');
+  await phone.tap('Back to the camera');
 
   await startPass(phone, 1);
   await waitForElapsedTime(phone, 12);

@@ -15,6 +15,7 @@ import { useSpokenGuidance } from '../../hooks/useSpokenGuidance';
 import type { CameraHandle, CameraView as CameraViewType } from '../../services/camera';
 import { useAppDispatch } from '../../store/hooks';
 import { discardPasses } from '../../store/scanThunks';
+import { ArrangementSheet } from './ArrangementSheet';
 import { BoardBrackets } from './BoardBrackets';
 import { CameraLayout } from './CameraLayout';
 import { CuePill, getCueColor } from './CuePill';
@@ -52,6 +53,7 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
   const dispatch = useAppDispatch();
   const isAppActive = useIsAppActive();
   const [isInterrupted, setIsInterrupted] = useState(false);
+  const [isArrangementVisible, setIsArrangementVisible] = useState(false);
   const cameraRef = useRef<CameraHandle>(null);
   const speak = useSpokenGuidance();
   const { status, overlay, controls } = useGuidance(speak);
@@ -94,7 +96,7 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
           <>
             <CameraView
               ref={cameraRef}
-              isActive={isAppActive}
+              isActive={isAppActive && !isArrangementVisible}
               onSample={controls.handleSample}
               onInterruptionChange={setIsInterrupted}
               onError={onCameraError}
@@ -133,9 +135,16 @@ export function LiveCapture(props: LiveCaptureProps): ReactElement {
             unavailableReason={isInterrupted ? 'Waiting for the camera…' : undefined}
             isStarting={phase === 'starting'}
             onStart={recorder.start}
+            onShowArrangements={
+              passNumber === 1 ? () => setIsArrangementVisible(true) : undefined
+            }
           />
         )}
       </CameraLayout>
+      <ArrangementSheet
+        isVisible={isArrangementVisible}
+        onClose={() => setIsArrangementVisible(false)}
+      />
       <LeaveScanDialog
         isRecording={phase !== 'idle'}
         hasSavedPass={hasRecordedPasses(session)}
