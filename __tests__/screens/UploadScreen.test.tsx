@@ -40,6 +40,24 @@ test('Order Home shows the progress and the remaining time', async () => {
   expect(screen.getByText('60% · about 10 s left')).toBeOnTheScreen();
 });
 
+test('during an upload, the primary action of Order Home opens its progress', async () => {
+  await launchApp(phone);
+
+  await pressButton('View progress');
+
+  expect(screen.getByRole('heading', { name: 'Sending your scan' })).toBeOnTheScreen();
+});
+
+test('after a failure, the primary action of Order Home opens its explanation', async () => {
+  rejectUploads(phone, 'checksum_mismatch');
+  await launchApp(phone);
+  await advanceTime(9000);
+
+  await pressButton('See what to do');
+
+  expect(screen.getByText(/damaged on the way/)).toBeOnTheScreen();
+});
+
 test('each pass shows its own progress and size', async () => {
   await openUploadScreen(5600);
 

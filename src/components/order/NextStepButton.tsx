@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -6,22 +7,32 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import type { NextStep } from '../../domain/nextStep';
+import { useUploadFailure } from '../../hooks/useUpload';
 import type { RouteName } from '../../navigation/routes';
 import { ContactSupportButton } from '../ContactSupportButton';
 import { Button, type IconGlyph } from '../ui';
 
-const STEP_LINKS: Record<
-  Exclude<NextStep, 'wait' | 'contact_support'>,
-  { label: string; icon: IconGlyph; route: RouteName }
-> = {
+interface StepLink {
+  label: string;
+  icon: IconGlyph;
+  route: RouteName;
+}
+
+const STEP_LINKS: Record<Exclude<NextStep, 'wait' | 'contact_support'>, StepLink> = {
   print_sheet: { label: 'Print your sheet', icon: Printer, route: 'PrintSheet' },
   start_scan: { label: 'Start your scan', icon: Video, route: 'ScanSubject' },
   resume_scan: { label: 'Finish your scan', icon: Video, route: 'Capture' },
   send_scan: { label: 'Send your scan', icon: CloudUpload, route: 'Review' },
-  follow_upload: { label: 'Send your scan', icon: CloudUpload, route: 'Upload' },
+  follow_upload: { label: 'View progress', icon: CloudUpload, route: 'Upload' },
   place_rest: { label: 'Place your rest', icon: Rotate3d, route: 'Placement' },
   view_placement: { label: 'View your placement', icon: Rotate3d, route: 'Placement' },
   manage_data: { label: 'Manage your data', icon: ShieldCheck, route: 'YourData' },
+};
+
+const FAILED_UPLOAD_LINK: StepLink = {
+  label: 'See what to do',
+  icon: CircleAlert,
+  route: 'Upload',
 };
 
 interface NextStepButtonProps {
@@ -37,6 +48,7 @@ export function NextStepButton({
   onCheckForUpdates,
   onNavigate,
 }: NextStepButtonProps): ReactElement {
+  const uploadFailure = useUploadFailure();
   if (nextStep === 'contact_support') {
     return <ContactSupportButton topic="My cancelled order" variant="primary" />;
   }
@@ -50,6 +62,9 @@ export function NextStepButton({
       />
     );
   }
-  const { label, icon, route } = STEP_LINKS[nextStep];
+  const { label, icon, route } =
+    nextStep === 'follow_upload' && uploadFailure
+      ? FAILED_UPLOAD_LINK
+      : STEP_LINKS[nextStep];
   return <Button label={label} icon={icon} onPress={() => onNavigate(route)} />;
 }
