@@ -11,7 +11,7 @@ export function LoadFailureView({ subject }: { subject: string }): ReactElement 
     <StateView
       illustration={<StatusIllustration icon={CloudAlert} tone="danger" />}
       title={`We couldn’t load ${subject}`}
-      message="Nothing has been lost. Please try again in a moment."
+      message="Nothing has been lost. Please try again."
     />
   ) : (
     <StateView

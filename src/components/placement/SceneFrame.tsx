@@ -6,7 +6,7 @@ import { ColorSchemeOverride, radii } from '../../theme';
 import { sceneColors } from './scene/sceneColors';
 
 /** The title, both sliders and the footer, which fit around the scene on a tall phone. */
-const SURROUNDING_HEIGHT = 498;
+const SURROUNDING_HEIGHT = 512;
 const HEIGHT_RANGE = [264, 440] as const;
 
 /** The studio backdrop behind the 3D scene and behind the states that replace it. */

@@ -53,7 +53,7 @@ export const SHAPE_MESSAGES: Record<ShapeProblem, ShapeMessage> = {
     icon: CloudAlert,
     tone: 'danger',
     title: 'We couldn’t load your 3D shape',
-    message: 'Nothing has been lost. Please try again in a moment.',
+    message: 'Nothing has been lost. Please try again.',
     retryLabel: 'Try again',
   },
   corrupt: {

@@ -2,18 +2,37 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { PAPER_SIZES_MM } from '../../domain/paper';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Sheet } from '../../hooks/useSheet';
 import { useServices } from '../../services';
-import { createStylesHook, lightColors, radii, spacing } from '../../theme';
-import { Button, Icon, Skeleton, Text, Touchable, useAnnouncement } from '../ui';
+import { createStylesHook, lightColors, radii, spacing, useColors } from '../../theme';
+import { Button, Icon, Text, Touchable, useAnnouncement } from '../ui';
 import { ViewerModal } from '../ViewerModal';
 
 const PREVIEW_HEIGHT = 172;
 const PAGE_HEIGHT = 148;
 const PAGE_NUMBERS = [1, 2];
+const LOADING_LABEL = 'Loading your sheet';
+
+function SheetLoading(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={LOADING_LABEL}
+      style={[styles.panel, styles.message]}
+    >
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {LOADING_LABEL}
+      </Text>
+    </View>
+  );
+}
 
 function SheetFailure({ onRetry }: { onRetry(): void }): ReactElement {
   const styles = useStyles();
@@ -21,7 +40,7 @@ function SheetFailure({ onRetry }: { onRetry(): void }): ReactElement {
   const title = isOnline ? 'We couldn’t load your sheet' : 'You’re offline';
   useAnnouncement(title);
   return (
-    <View role="alert" style={[styles.panel, styles.failure]}>
+    <View role="alert" style={[styles.panel, styles.message]}>
       <Icon glyph={isOnline ? CloudAlert : WifiOff} color="accent" size={28} />
       <Text variant="bodyStrong" align="center">
         {title}
@@ -44,7 +63,7 @@ export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
   const { width, height } = PAPER_SIZES_MM[sheet.paper];
 
   if (sheet.status === 'loading') {
-    return <Skeleton label="Loading your sheet" blockHeights={[PREVIEW_HEIGHT]} />;
+    return <SheetLoading />;
   }
   if (sheet.status === 'failed') {
     return <SheetFailure onRetry={sheet.reload} />;
@@ -86,7 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.muted,
   },
-  failure: { gap: spacing.xs, padding: spacing.md },
+  message: { gap: spacing.xs, padding: spacing.md },
   pages: { flexDirection: 'row', gap: 12 },
   page: {
     height: PAGE_HEIGHT,

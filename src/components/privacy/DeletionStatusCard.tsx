@@ -51,7 +51,9 @@ export function DeletionStatusCard({
         {message}
       </Text>
       {deletion.status === 'failed' && (
-        <ContactSupportButton topic="Deleting my videos" variant="secondary" />
+        <View style={styles.action}>
+          <ContactSupportButton topic="Deleting my videos" variant="secondary" />
+        </View>
       )}
     </Card>
   );
@@ -59,6 +61,7 @@ export function DeletionStatusCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  action: { marginTop: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

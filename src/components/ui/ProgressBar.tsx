@@ -38,7 +38,7 @@ const useStyles = createStylesHook((colors) => ({
     height: 8,
     marginTop: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.muted,
+    backgroundColor: colors.border,
   },
   fill: { height: '100%', borderRadius: radii.pill },
 }));

@@ -38,7 +38,7 @@ export function ProgressRing({
       style={styles.ring}
     >
       <Svg width={SIZE} height={SIZE} fill="none" style={StyleSheet.absoluteFill}>
-        <Circle {...CIRCLE} stroke={colors.muted} />
+        <Circle {...CIRCLE} stroke={colors.border} />
         {fraction > 0 && (
           <Circle
             {...CIRCLE}

@@ -108,10 +108,10 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     alignItems: 'center',
     height: 62,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1.5,
     borderRadius: radii.md,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   activeGroup: {

@@ -14,7 +14,7 @@ function RetryNotice({ retryAtMs }: { retryAtMs: number }): ReactElement {
     <Notice
       icon={PHASE_PRESENTATIONS.retrying.icon}
       tone="accent"
-      title={remainingS > 0 ? `Trying again in ${remainingS} s` : 'Trying again now'}
+      title={remainingS > 0 ? `Trying again in ${remainingS}\u00A0s` : 'Trying again now'}
       message="We can’t get through just now. Your scan is safe on this phone."
       action={{ label: 'Try now', onPress: () => queue.retry() }}
     />

@@ -65,10 +65,10 @@ export function formatRemainingTime(progress: UploadProgress): string | null {
     return null;
   }
   if (remainingS < 50) {
-    return `about ${Math.max(Math.ceil(remainingS / 10), 1) * 10} s left`;
+    return `about ${Math.max(Math.ceil(remainingS / 10), 1) * 10}\u00A0s left`;
   }
   const minutes = Math.round(remainingS / 60);
-  return minutes < 60 ? `about ${minutes} min left` : 'over an hour left';
+  return minutes < 60 ? `about ${minutes}\u00A0min left` : 'over an hour left';
 }
 
 export function formatProgress(fraction: number): string {
