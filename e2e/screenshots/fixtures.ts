@@ -8,17 +8,26 @@ export { expect };
 
 const TRANSITION_DURATION_MS = 400;
 
-/** Scrolls the visible scroll views. Returns true when one of them overflows. */
-function scrollViews(position) {
-  const overflowing = [...document.querySelectorAll('div')].filter(
-    (view) =>
-      view.scrollHeight > view.clientHeight + 24 &&
-      getComputedStyle(view).overflowY === 'auto'
+/**
+ * Scrolls the topmost scroll view to the zero-based page `pageIndex`; pages overlap a little.
+ * Returns false when the previous page already showed the end.
+ */
+function scrollToPage(pageIndex) {
+  const root = document.querySelector('[aria-modal="true"]') ?? document;
+  const view = [...root.querySelectorAll('div')].findLast(
+    (element) =>
+      element.clientHeight > 0 && getComputedStyle(element).overflowY === 'auto'
   );
-  overflowing.forEach(
-    (view) => (view.scrollTop = position === 'end' ? view.scrollHeight : 0)
-  );
-  return overflowing.length > 0;
+  if (!view) {
+    return false;
+  }
+  const pageHeight = view.clientHeight - 24;
+  view.scrollTop = pageIndex * pageHeight;
+  return view.scrollTop > (pageIndex - 1) * pageHeight + 24;
+}
+
+function saveScreenshot(page, basePath) {
+  return page.screenshot({ path: `${basePath}.png`, animations: 'disabled' });
 }
 
 async function listSeriousViolations(page) {
@@ -47,11 +56,11 @@ export const test = base.extend<{ phone: Phone; capture(name: string): Promise<v
     await provide(async (name) => {
       const basePath = `${ROOT_DIRECTORY}/artifacts/screenshots/${project.name}/${name}`;
       await page.waitForTimeout(TRANSITION_DURATION_MS);
-      await page.screenshot({ path: `${basePath}.png` });
-      if (await page.evaluate(scrollViews, 'end')) {
-        await page.screenshot({ path: `${basePath}-end.png` });
-        await page.evaluate(scrollViews, 'start');
+      await saveScreenshot(page, basePath);
+      for (let index = 1; await page.evaluate(scrollToPage, index); index++) {
+        await saveScreenshot(page, `${basePath}-page-${index + 1}`);
       }
+      await page.evaluate(scrollToPage, 0);
       expect
         .soft(await listSeriousViolations(page), `axe violations in ${name}`)
         .toEqual([]);
