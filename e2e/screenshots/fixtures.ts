@@ -7,6 +7,8 @@ import { Phone } from '../support/phone';
 export { expect };
 
 const TRANSITION_DURATION_MS = 400;
+/** Chromium paints content and video that a scroll reveals a few frames late. */
+const PAINT_DELAY_MS = 200;
 
 /**
  * Scrolls the topmost scroll view to the zero-based page `pageIndex`; pages overlap a little.
@@ -58,6 +60,7 @@ export const test = base.extend<{ phone: Phone; capture(name: string): Promise<v
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       await saveScreenshot(page, basePath);
       for (let index = 1; await page.evaluate(scrollToPage, index); index++) {
+        await page.waitForTimeout(PAINT_DELAY_MS);
         await saveScreenshot(page, `${basePath}-page-${index + 1}`);
       }
       await page.evaluate(scrollToPage, 0);
