@@ -4,10 +4,14 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy.orm import Session
 
 from spalla.context import AppContext
 from spalla.orders.models import Order
+
+# Unlike IN, this has the same SQL for any number of ids, so it is compiled and prepared once.
+_SELECT_ORDERS = select(Order).where(Order.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
 
 
 class OrderLoader:
@@ -18,7 +22,8 @@ class OrderLoader:
     """
 
     def __init__(self, context: AppContext) -> None:
-        self._context = context
+        # A single statement needs no BEGIN and COMMIT, which are a round trip each.
+        self._engine = context.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._pending_ids: set[UUID] = set()
         self._pending_batch: asyncio.Task[dict[UUID, Order]] | None = None
         self._query_lock = asyncio.Lock()
@@ -41,6 +46,6 @@ class OrderLoader:
             return await loop.run_in_executor(self._executor, self._query_orders, order_ids)
 
     def _query_orders(self, order_ids: set[UUID]) -> dict[UUID, Order]:
-        with self._context.begin() as session:
-            orders = session.scalars(select(Order).where(Order.id.in_(order_ids)))
+        with Session(self._engine) as session:
+            orders = session.scalars(_SELECT_ORDERS, {"ids": list(order_ids)})
             return {order.id: order for order in orders}
