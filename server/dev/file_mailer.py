@@ -4,7 +4,8 @@ from pathlib import Path
 from uuid import uuid4
 
 from spalla.clock import get_current_time
-from spalla.mail.mailer import Email, MailError
+from spalla.mail.mailer import MailError
+from spalla.mail.rendering import Email
 
 SENDER = "Spalla <orders@example.com>"
 

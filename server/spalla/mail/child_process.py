@@ -1,7 +1,7 @@
 """Sends the staff CLI's email from a child process.
 
-fastapi-mail takes half as long to import as the rest of the CLI. The child imports it while the
-parent imports the database libraries and runs the command.
+fastapi-mail and Jinja take half as long to load as the rest of the CLI. The child loads them while
+the parent imports the database libraries and runs the command.
 """
 
 import multiprocessing
@@ -10,7 +10,8 @@ from dataclasses import dataclass
 from importlib import import_module
 from typing import TYPE_CHECKING
 
-from spalla.mail.mailer import Email, Mailer, MailError
+from spalla.mail.mailer import Mailer, MailError
+from spalla.mail.rendering import Email, load_templates
 
 if TYPE_CHECKING:
     from multiprocessing.pool import Pool
@@ -19,8 +20,9 @@ if TYPE_CHECKING:
 REPLY_TIMEOUT_S = 120
 
 
-def _import_mail_library() -> None:
+def _load_mail_libraries() -> None:
     import_module("fastapi_mail")
+    load_templates()
 
 
 def start_mail_process() -> "Pool":
@@ -28,7 +30,7 @@ def start_mail_process() -> "Pool":
     # The parent handles Ctrl-C. If it is killed, a Pool's child exits after the current task,
     # whereas a ProcessPoolExecutor's would wait for ever.
     pool = multiprocessing.Pool(1, signal.signal, (signal.SIGINT, signal.SIG_IGN))
-    pool.apply_async(_import_mail_library)
+    pool.apply_async(_load_mail_libraries)
     return pool
 
 

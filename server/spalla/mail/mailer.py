@@ -1,15 +1,7 @@
-from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Protocol
 
-
-@dataclass(frozen=True)
-class Email:
-    recipient: str
-    subject: str
-    # The bodies may hold an unlock code.
-    text: str = field(repr=False)
-    html: str = field(repr=False)
+from spalla.mail.rendering import Email
 
 
 class EmailStatus(StrEnum):

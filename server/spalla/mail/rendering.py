@@ -1,8 +1,11 @@
-"""Renders a message in the one layout that all emails share."""
+"""The one layout that all emails share."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from functools import cache
+from typing import TYPE_CHECKING
 
-from spalla.mail.mailer import Email
+if TYPE_CHECKING:
+    from jinja2 import Template
 
 
 @dataclass(frozen=True)
@@ -11,14 +14,35 @@ class EmailContent:
     heading: str
     introduction: str
     steps: tuple[str, ...] = ()
-    code: str | None = None
+    code: str | None = field(default=None, repr=False)
     quotation: str | None = None
     note: str | None = None
 
 
-def render_email(
-    content: EmailContent, *, recipient: str, order_summary: str, support_email: str
-) -> Email:
+@dataclass(frozen=True)
+class Email:
+    """The bodies are rendered on access, and so in the process that sends them."""
+
+    recipient: str
+    content: EmailContent
+    order_summary: str
+    support_email: str
+
+    @property
+    def subject(self) -> str:
+        return self.content.subject
+
+    @property
+    def text(self) -> str:
+        return load_templates()["txt"].render(vars(self))
+
+    @property
+    def html(self) -> str:
+        return load_templates()["html"].render(vars(self))
+
+
+@cache
+def load_templates() -> dict[str, "Template"]:
     # Imported on first use, to keep it off the CLI's start-up path.
     from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
@@ -29,10 +53,4 @@ def render_email(
         trim_blocks=True,
         lstrip_blocks=True,
     )
-    values = {"content": content, "order_summary": order_summary, "support_email": support_email}
-    return Email(
-        recipient=recipient,
-        subject=content.subject,
-        text=environment.get_template("email.txt").render(values),
-        html=environment.get_template("email.html").render(values),
-    )
+    return {suffix: environment.get_template(f"email.{suffix}") for suffix in ("txt", "html")}

@@ -4,7 +4,8 @@ from typing import Literal
 
 from pydantic import NameEmail, SecretStr
 
-from spalla.mail.mailer import Email, MailError
+from spalla.mail.mailer import MailError
+from spalla.mail.rendering import Email
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
 

@@ -4,7 +4,7 @@ import logging
 
 from spalla.context import AppContext
 from spalla.mail.mailer import EmailStatus, MailError
-from spalla.mail.rendering import EmailContent, render_email
+from spalla.mail.rendering import Email, EmailContent
 from spalla.orders.models import Order
 from spalla.orders.status import OrderStatus
 from spalla.unlock.codes import format_code
@@ -97,9 +97,9 @@ def _send_email(context: AppContext, order: Order, content: EmailContent) -> Ema
     summary = f"{order.instrument.title()} {order.size}"
     if order.order_reference:
         summary = f"Order {order.order_reference} · {summary}"
-    email = render_email(
-        content,
+    email = Email(
         recipient=order.email,
+        content=content,
         order_summary=summary,
         support_email=context.settings.support_email,
     )

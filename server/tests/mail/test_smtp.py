@@ -6,12 +6,14 @@ import trustme
 from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
-from spalla.mail.mailer import Email, MailError
+from spalla.mail.mailer import MailError
+from spalla.mail.rendering import Email, EmailContent
 from spalla.mail.smtp import SmtpMailer
 from tests.processes import find_free_port
 from tests.smtp_server import run_smtp_server
 
-EMAIL = Email("player@example.com", "Your code ½", text="Let’s go", html="<p>Let’s go</p>")
+CONTENT = EmailContent(subject="Your code ½", heading="Let’s go", introduction="Thank you.")
+EMAIL = Email("player@example.com", CONTENT, "Violin 4/4", "support@example.com")
 
 
 def create_mailer(port, security="none", username="", password=""):
