@@ -1,10 +1,11 @@
 /** Runs the shipped models on a photo. Results are in pixels of the photo as displayed. */
 import sharp from 'sharp';
+import { mapFrameToView } from '../../src/capture/overlayGeometry';
 import { INITIAL_TRACKER_STATE, type Point } from '../../src/detection';
 import { decodeBoard, MIN_BOARD_SCORE } from '../../src/detection/board';
 import { isSettled, SEED_REGIONS } from '../../src/detection/playerTracker';
 import { analyzeFrameAsync, type AsyncModelRunners } from './liteRtModels';
-import { mapToImage, resizeFrame } from './resizeFrame';
+import { resizeFrame } from './resizeFrame';
 
 export type PixelPoint = [x: number, y: number];
 
@@ -37,7 +38,7 @@ async function readPhoto(
   return {
     frame: resizeFrame(image),
     mapToPixels: (point) => {
-      const pixel = mapToImage(point, image);
+      const pixel = mapFrameToView(point, image);
       const [u, v] = [pixel.x / image.width, pixel.y / image.height];
       const [x, y] = isTurned ? [v, 1 - u] : [u, v];
       return [Math.round(x * width * 10) / 10, Math.round(y * height * 10) / 10];

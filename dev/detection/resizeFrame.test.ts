@@ -1,5 +1,6 @@
+import { mapFrameToView } from '../../src/capture/overlayGeometry';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../../src/detection';
-import { mapToImage, resizeFrame } from './resizeFrame';
+import { resizeFrame } from './resizeFrame';
 
 const RED_SQUARE = { pixels: new Uint8Array([255, 0, 0]), width: 1, height: 1 };
 
@@ -26,9 +27,9 @@ describe('resizeFrame', () => {
   });
 });
 
-describe('mapToImage', () => {
+describe('mapFrameToView', () => {
   it('removes the black bars', () => {
-    expect(mapToImage({ x: 1, y: 112 / FRAME_HEIGHT }, RED_SQUARE)).toEqual({
+    expect(mapFrameToView({ x: 1, y: 112 / FRAME_HEIGHT }, RED_SQUARE)).toEqual({
       x: 1,
       y: 0,
     });

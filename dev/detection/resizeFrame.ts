@@ -1,4 +1,5 @@
-import { FRAME_HEIGHT, FRAME_WIDTH, type Point } from '../../src/detection';
+import { mapFrameToView } from '../../src/capture/overlayGeometry';
+import { FRAME_HEIGHT, FRAME_WIDTH } from '../../src/detection';
 import { clamp } from '../../src/domain/clamp';
 
 /** Interleaved 8-bit RGB. */
@@ -12,15 +13,6 @@ interface Tap {
   first: number;
   second: number;
   fraction: number;
-}
-
-/** Maps a point of the frame that resizeFrame made from image back to image pixels. */
-export function mapToImage(point: Point, image: RgbImage): Point {
-  const scale = Math.max(image.width / FRAME_WIDTH, image.height / FRAME_HEIGHT);
-  return {
-    x: (point.x - 0.5) * FRAME_WIDTH * scale + image.width / 2,
-    y: (point.y - 0.5) * FRAME_HEIGHT * scale + image.height / 2,
-  };
 }
 
 /** The two pixels that position lies between, or null when it is outside 0..length. */
@@ -40,10 +32,10 @@ function interpolateValue(start: number, end: number, fraction: number): number 
 export function resizeFrame(image: RgbImage): ArrayBuffer {
   const { pixels, width, height } = image;
   const columnTaps = Array.from({ length: FRAME_WIDTH }, (_, column) =>
-    computeTap(mapToImage({ x: (column + 0.5) / FRAME_WIDTH, y: 0 }, image).x, width)
+    computeTap(mapFrameToView({ x: (column + 0.5) / FRAME_WIDTH, y: 0 }, image).x, width)
   );
   const rowTaps = Array.from({ length: FRAME_HEIGHT }, (_, row) =>
-    computeTap(mapToImage({ x: 0, y: (row + 0.5) / FRAME_HEIGHT }, image).y, height)
+    computeTap(mapFrameToView({ x: 0, y: (row + 0.5) / FRAME_HEIGHT }, image).y, height)
   );
   const sampleRow = (row: number, tap: Tap, channel: number): number =>
     interpolateValue(
