@@ -44,7 +44,7 @@ describe('Scan Setup', () => {
   test.each([
     ['covered', 'Keep the board uncovered'],
     ['too_far', 'Move a little closer'],
-    ['too_steep', 'The board is too side-on'],
+    ['too_steep', 'Move in front of the board'],
     ['blurred', 'Hold the phone steady'],
   ])(
     'the Board check warns with the cue for the issue "%s"',

@@ -50,7 +50,7 @@ test('capture cues', async ({ phone, capture }) => {
     ['too far', 'Move a little closer'],
     ['too dark', 'Turn on more light'],
     ['covered', 'Keep the board uncovered'],
-    ['side-on', 'The board is too side-on'],
+    ['side-on', 'Move in front of the board'],
     ['blurred', 'Hold the phone steady'],
   ]) {
     await phone.setSwitch('cameraScene', scene);

@@ -77,6 +77,9 @@ test('data with unsent recordings', async ({ phone, capture }) => {
   await storeRecordings(phone);
   await phone.tap(/^Your data/);
   await capture('data-recordings');
+  await phone.tap('Delete the recordings on this phone');
+  await capture('data-delete-recordings-dialog');
+  await phone.tap('Keep them');
   await phone.setSwitch('network', 'offline');
   await phone.tap('Remove this order from this device');
   await capture('data-remove-dialog');

@@ -11,7 +11,7 @@ export const CUE_MESSAGES: Record<Cue, string> = {
   board_lost: 'Bring the board into view',
   board_covered: 'Keep the board uncovered',
   too_far: 'Move a little closer',
-  board_too_steep: 'The board is too side-on',
+  board_too_steep: 'Move in front of the board',
   blurred: 'Hold the phone steady',
   player_lost: 'Show both shoulders',
   arc_complete: 'That’s the end of the arc',
