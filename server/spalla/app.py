@@ -32,7 +32,7 @@ def create_routed_app() -> FastAPI:
     """Create an app with routes and no resources, which is enough to describe the API."""
     app = FastAPI(
         title="Spalla API",
-        version="1.0.0",
+        version="1.1.0",
         openapi_url=None,
         # Telemetry would expose request bodies, which hold unlock codes, to an exporter.
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
